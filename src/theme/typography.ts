@@ -1,0 +1,30 @@
+import type { TextStyle } from 'react-native';
+
+/** The file names of assets/fonts, which are also the fonts' PostScript names. */
+export const FONTS = {
+  medium: 'Montserrat-Medium',
+  semiBold: 'Montserrat-SemiBold',
+  bold: 'Montserrat-Bold',
+} as const;
+
+/** Text of 20 pt and more follows the system size up to this factor, like system titles. */
+export const MAX_LARGE_TEXT_SCALE = 1.6;
+
+export const TEXT_VARIANTS = {
+  micro: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15 },
+  caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 17 },
+  captionStrong: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 17 },
+  label: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 19 },
+  labelStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 19 },
+  body: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 21 },
+  bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 20 },
+  lead: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 24 },
+  cardTitle: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
+  smallFigure: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 20 },
+  figure: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26 },
+  screenTitle: { fontFamily: FONTS.bold, fontSize: 21, lineHeight: 28 },
+  mediumFigure: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 31 },
+  largeFigure: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 40 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
