@@ -1,0 +1,48 @@
+export const counter = {
+  title: 'France’s [public debt](publicDebt)',
+  figureLabel: 'France’s public debt: {{amount}}',
+  summary: 'about {{billions}} billion · {{rate}} per second',
+  estimate: 'Estimate · based on {{quarter}}',
+  paused: 'Paused · {{time}}',
+  pause: 'Pause the counter',
+  resume: 'Resume the counter',
+  perInhabitant: 'Per inhabitant',
+  populationDate: 'population on 1 January {{year}}',
+  gdpShare: 'Share of [GDP](gdp)',
+  annualRise: 'Rise in 1 year',
+  annualFall: 'Fall in 1 year',
+  quarterRange: '{{start}} to {{end}}',
+  interest: 'Yearly [interest](interest)',
+  official: 'Official figure',
+  quarterEnd: 'end of {{month}}',
+  notices: {
+    clockBeforeBase:
+      'Your phone’s date is earlier than the last official figure: check the date. The counter shows that figure, with no estimate.',
+    old: 'The last known official figure is for the end of {{month}}, so the estimate is less reliable. Go online to update it.',
+    stopped:
+      'The last known official figure is for the end of {{month}}, over five years ago, so the counter has stopped. Check your phone’s date and your connection.',
+  },
+  history: {
+    title: 'Since 2007',
+    tableTitle: 'Debt since 2007',
+    series: 'Public debt',
+    unit: 'Chart unit',
+    euros: '€ bn',
+    gdpShare: '% of GDP',
+    caption: 'Official figures at the end of each quarter',
+  },
+  methodLink: 'How is this worked out?',
+  shareText:
+    'France’s public debt: {{estimate}} (Dettoscope estimate, {{dateTime}}).\nLast official figure: {{official}} at the end of {{quarter}}, or {{gdpShare}} of GDP.\nSource: INSEE, {{url}}',
+  household: {
+    button: 'My household',
+    title: 'My household’s share',
+    formula: '{{size}} × {{amount}} per inhabitant',
+    sizeLabel: 'People in the household',
+    people_one: 'person',
+    people_other: 'people',
+    decrement: 'One person fewer',
+    increment: 'One more person',
+    note: 'This is a ratio, not a bill. The number stays on your phone.',
+  },
+};

@@ -1,0 +1,41 @@
+export const sources = {
+  title: 'Sources',
+  intro:
+    'The app asks these public bodies directly. Figures more than six hours old are requested again when you open it.',
+  publishers: {
+    insee: 'INSEE',
+    eurostat: 'Eurostat',
+    ecb: 'ECB',
+    bundesbank: 'Deutsche Bundesbank',
+    budgetDirectorate: 'Direction du budget',
+    drees: 'DREES',
+  },
+  series: {
+    debtQuarters: 'Quarterly general government debt',
+    population: 'Population of France on 1 January',
+    publicFinances: 'Interest paid and public deficit',
+    bondYields: '10-year yields, France and Germany',
+    bundYields: 'Daily 10-year Bund yield',
+    policyRates: 'Policy rates',
+    euroDebt: 'Debt as % of GDP, by country',
+    stateBudget: 'Draft finance law, spending by purpose',
+    socialProtection: 'Social protection accounts',
+  },
+  licences: {
+    openLicence: 'Open Licence 2.0',
+    attribution: 'Free reuse, source named',
+  },
+  seriesKey: 'Series',
+  refPeriod: 'Period',
+  lastRefresh: 'Last refresh',
+  licence: 'Licence',
+  neverRefreshed: 'Not yet',
+  status: {
+    fresh: 'Up to date',
+    saved: 'Saved copy',
+    refreshing: 'Updating…',
+    failed: 'Update failed',
+    shipped: 'Shipped with the app',
+  },
+  openLink: 'View the source',
+};

@@ -1,0 +1,48 @@
+export const counter = {
+  title: '[Dette publique](publicDebt) de la France',
+  figureLabel: 'Dette publique de la France : {{amount}}',
+  summary: 'environ {{billions}} milliards · {{rate}} par seconde',
+  estimate: 'Estimation · base {{quarter}}',
+  paused: 'En pause · {{time}}',
+  pause: 'Mettre le compteur en pause',
+  resume: 'Relancer le compteur',
+  perInhabitant: 'Par habitant',
+  populationDate: 'population au 1er janvier {{year}}',
+  gdpShare: 'Part du [PIB](gdp)',
+  annualRise: 'Hausse sur 1 an',
+  annualFall: 'Baisse sur 1 an',
+  quarterRange: '{{start}} à {{end}}',
+  interest: '[Intérêts](interest) par an',
+  official: 'Chiffre officiel',
+  quarterEnd: 'fin {{month}}',
+  notices: {
+    clockBeforeBase:
+      'La date du téléphone précède le dernier chiffre officiel : vérifiez-la. Le compteur affiche ce chiffre, sans estimation.',
+    old: 'Le dernier chiffre officiel connu date de fin {{month}} : l’estimation est moins sûre. Connectez-vous pour la mettre à jour.',
+    stopped:
+      'Le dernier chiffre officiel connu date de fin {{month}}, il y a plus de cinq ans : le compteur est arrêté. Vérifiez la date du téléphone et votre connexion.',
+  },
+  history: {
+    title: 'Depuis 2007',
+    tableTitle: 'La dette depuis 2007',
+    series: 'Dette publique',
+    unit: 'Unité du graphique',
+    euros: 'Md€',
+    gdpShare: '% du PIB',
+    caption: 'Chiffres officiels en fin de trimestre',
+  },
+  methodLink: 'Comment est-ce calculé ?',
+  shareText:
+    'Dette publique de la France : {{estimate}} (estimation Dettoscope du {{dateTime}}).\nDernier chiffre officiel : {{official}} à la fin du {{quarter}}, soit {{gdpShare}} du PIB.\nSource : Insee, {{url}}',
+  household: {
+    button: 'Mon foyer',
+    title: 'La part de mon foyer',
+    formula: '{{size}} × {{amount}} par habitant',
+    sizeLabel: 'Personnes dans le foyer',
+    people_one: 'personne',
+    people_other: 'personnes',
+    decrement: 'Une personne de moins',
+    increment: 'Une personne de plus',
+    note: 'C’est un ordre de grandeur, pas une somme à payer. Ce nombre reste sur votre téléphone.',
+  },
+};

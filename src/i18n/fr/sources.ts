@@ -1,0 +1,41 @@
+export const sources = {
+  title: 'Sources',
+  intro:
+    'L’application interroge directement ces organismes publics. Les chiffres de plus de six heures sont redemandés à l’ouverture.',
+  publishers: {
+    insee: 'Insee',
+    eurostat: 'Eurostat',
+    ecb: 'BCE',
+    bundesbank: 'Deutsche Bundesbank',
+    budgetDirectorate: 'Direction du budget',
+    drees: 'DREES',
+  },
+  series: {
+    debtQuarters: 'Dette trimestrielle des administrations publiques',
+    population: 'Population de la France au 1er janvier',
+    publicFinances: 'Intérêts versés et déficit public',
+    bondYields: 'Taux à 10 ans, France et Allemagne',
+    bundYields: 'Taux quotidien du Bund à 10 ans',
+    policyRates: 'Taux directeurs',
+    euroDebt: 'Dette en % du PIB, par pays',
+    stateBudget: 'Projet de loi de finances, dépenses par destination',
+    socialProtection: 'Comptes de la protection sociale',
+  },
+  licences: {
+    openLicence: 'Licence Ouverte 2.0',
+    attribution: 'Réutilisation libre, source citée',
+  },
+  seriesKey: 'Série',
+  refPeriod: 'Période',
+  lastRefresh: 'Mise à jour',
+  licence: 'Licence',
+  neverRefreshed: 'Pas encore',
+  status: {
+    fresh: 'À jour',
+    saved: 'En mémoire',
+    refreshing: 'Mise à jour…',
+    failed: 'Échec de la mise à jour',
+    shipped: 'Livré avec l’application',
+  },
+  openLink: 'Voir la source',
+};
