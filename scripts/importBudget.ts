@@ -32,7 +32,7 @@ async function importBudget(): Promise<void> {
       ? await downloadBudgetExport(BUDGET_EXPORT_URL)
       : await readFile(inputPath),
   );
-  await writeFileAtomically(outputPath, `${JSON.stringify(figures)}\n`);
+  writeFileAtomically(outputPath, `${JSON.stringify(figures)}\n`);
 
   const programmes = figures.missions.flatMap(mission => mission.programmes);
   const actions = programmes.flatMap(programme => programme.actions);

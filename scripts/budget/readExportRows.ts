@@ -32,7 +32,8 @@ export function createRowError(rowNumber: number, cause: string): Error {
 }
 
 function parseCsvRows(csv: string): CsvRow[] {
-  const { data, errors } = Papa.parse<string[]>(csv, {
+  // Papa Parse expects the same line ending throughout a file.
+  const { data, errors } = Papa.parse<string[]>(csv.replace(/\r\n?/g, '\n'), {
     transform: value => value.trim(),
   });
   const quoteError = errors.find(error => error.type === 'Quotes');
@@ -50,7 +51,7 @@ function getColumnIndex(header: CsvRow, column: ColumnName): number {
   if (index === -1) {
     throw createRowError(
       header.rowNumber,
-      `the header has no column "${column}".`,
+      `the header, which starts with "${header.cells[0]}", has no column "${column}".`,
     );
   }
   if (index !== names.lastIndexOf(column)) {

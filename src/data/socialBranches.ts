@@ -42,7 +42,7 @@ export const SOCIAL_SPENDING: SocialSpending = {
         en: 'This includes family benefits, childcare and child welfare services. It counts what [social security](socialSecurity), the State and local authorities pay.',
       },
       keywords: {
-        fr: 'allocations familiales, allocs, CAF, enfants, crèche, garde d’enfants, nounou, maternité, congé parental, aide sociale à l’enfance, ASE, sécurité sociale, sécu, protection sociale',
+        fr: 'allocations familiales, allocs, CAF, enfants, crèche, garde d’enfants, nounou, maternité, congé parental, protection de l’enfance, ASE, sécurité sociale, sécu, protection sociale',
         en: 'child benefit, family benefits, children, childcare, daycare, maternity, parental leave, child welfare, social security, social protection',
       },
     },

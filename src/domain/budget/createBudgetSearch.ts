@@ -15,7 +15,7 @@ import type {
   SocialBranch,
 } from './types';
 
-export const MAX_RESULT_NODE_COUNT = 50;
+const MAX_RESULT_NODE_COUNT = 50;
 
 /** A shorter prefix would offer every social branch. */
 const MIN_BRANCH_TERM_LENGTH = 3;
@@ -63,14 +63,31 @@ function findNodes(
     .slice(0, MAX_RESULT_NODE_COUNT);
 }
 
-/** One term that is a whole synonym is enough, as in "retraite SNCF". */
+/** True when one term is a whole label or synonym, as in "salaire des profs". */
+function isNamedByOneTerm(
+  document: SearchDocument,
+  terms: SearchTerm[],
+): boolean {
+  return terms.some(
+    term => computeMatchRank(document, [term]) === MATCH_RANK.phrase,
+  );
+}
+
+function findNodesNamedByOneTerm(
+  entries: IndexEntry<BudgetNode>[],
+  terms: SearchTerm[],
+): BudgetNode[] {
+  return entries
+    .filter(entry => isNamedByOneTerm(entry.document, terms))
+    .slice(0, MAX_RESULT_NODE_COUNT)
+    .map(entry => entry.item);
+}
+
 function matchesBranch(document: SearchDocument, terms: SearchTerm[]): boolean {
   return (
     terms.some(term => term.word.length >= MIN_BRANCH_TERM_LENGTH) &&
     (computeMatchRank(document, terms) !== MATCH_RANK.none ||
-      terms.some(
-        term => computeMatchRank(document, [term]) === MATCH_RANK.phrase,
-      ))
+      isNamedByOneTerm(document, terms))
   );
 }
 
@@ -102,7 +119,11 @@ export function createBudgetSearch(budget: Budget): BudgetSearch {
           .map(entry => entry.document.text)
           .join(''),
       );
-      return searchTerms(correctTerms(parseSearchTerms(query)));
+      const terms = correctTerms(parseSearchTerms(query));
+      const result = searchTerms(terms);
+      return result.nodes.length > 0
+        ? result
+        : { ...result, nodes: findNodesNamedByOneTerm(nodeEntries, terms) };
     },
   };
 }

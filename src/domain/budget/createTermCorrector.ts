@@ -2,8 +2,14 @@ import Fuse, { type FuseResult } from 'fuse.js';
 import { containsTerm } from './searchDocument';
 import { createSearchTerm, splitWords, type SearchTerm } from './searchTerms';
 
-/** Allows two edits, or one swap of adjacent letters, in six letters. */
-const FUSE_THRESHOLD = 0.34;
+/** Fuse counts swapped letters as two edits: 0.4 admits a swap in five letters. */
+const CANDIDATE_THRESHOLD = 0.4;
+
+/** One edit in five letters. Above it, "cinéma" would become "minima". */
+const MAX_EDIT_SCORE = 0.2;
+
+/** Adds 0.2 to the score for each letter between a word's start and the match. */
+const FUSE_DISTANCE = 5;
 
 /** A shorter word is one edit away from too many others. */
 const MIN_CORRECTED_WORD_LENGTH = 4;
@@ -11,19 +17,40 @@ const MIN_CORRECTED_WORD_LENGTH = 4;
 /** Longer than any indexed word. */
 const MAX_CORRECTED_WORD_LENGTH = 24;
 
-/** Each correction scans the vocabulary, so a query gets only a few. */
-const MAX_CORRECTED_TERM_COUNT = 3;
+/** More unknown terms suggest a pasted text, and each one costs a Fuse scan. */
+const MAX_UNKNOWN_TERM_COUNT = 2;
 
 export type TermCorrector = (terms: SearchTerm[]) => SearchTerm[];
 
-/**
- * Fuse scores the best substring of a candidate, so a long word that contains
- * something like `word` would tie with the intended one. The length difference
- * separates them.
- */
-function computeDistance(word: string, candidate: FuseResult<string>): number {
-  const lengthDifference = Math.abs(candidate.item.length - word.length);
-  return (candidate.score ?? 0) + lengthDifference / (2 * word.length);
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
+}
+
+/** Prefers the same letters in another order, then the closest length. */
+function selectCorrection(
+  word: string,
+  candidates: FuseResult<string>[],
+): string | undefined {
+  const letters = sortLetters(word);
+  const anagram = candidates.find(({ item }) => sortLetters(item) === letters);
+  if (anagram) {
+    return anagram.item;
+  }
+  return candidates
+    .filter(({ score = 0 }) => score <= MAX_EDIT_SCORE)
+    .map(({ item }) => item)
+    .sort(
+      (left, right) =>
+        Math.abs(left.length - word.length) -
+        Math.abs(right.length - word.length),
+    )[0];
+}
+
+function hasCorrectableLength({ word }: SearchTerm): boolean {
+  return (
+    word.length >= MIN_CORRECTED_WORD_LENGTH &&
+    word.length <= MAX_CORRECTED_WORD_LENGTH
+  );
 }
 
 /**
@@ -32,33 +59,21 @@ function computeDistance(word: string, candidate: FuseResult<string>): number {
  */
 export function createTermCorrector(indexedText: string): TermCorrector {
   const fuse = new Fuse([...new Set(splitWords(indexedText))], {
-    threshold: FUSE_THRESHOLD,
+    threshold: CANDIDATE_THRESHOLD,
+    distance: FUSE_DISTANCE,
     includeScore: true,
   });
 
-  function correctTerm({ word }: SearchTerm): SearchTerm[] {
-    if (
-      word.length < MIN_CORRECTED_WORD_LENGTH ||
-      word.length > MAX_CORRECTED_WORD_LENGTH
-    ) {
-      return [];
-    }
-    return fuse
-      .search(word)
-      .sort(
-        (left, right) =>
-          computeDistance(word, left) - computeDistance(word, right),
-      )
-      .slice(0, 1)
-      .map(candidate => createSearchTerm(candidate.item));
-  }
-
   return terms => {
     const knownTerms = terms.filter(term => containsTerm(indexedText, term));
-    const correctedTerms = terms
-      .filter(term => !knownTerms.includes(term))
-      .slice(0, MAX_CORRECTED_TERM_COUNT)
-      .flatMap(correctTerm);
+    const unknownTerms = terms.filter(term => !knownTerms.includes(term));
+    if (unknownTerms.length > MAX_UNKNOWN_TERM_COUNT) {
+      return knownTerms;
+    }
+    const correctedTerms = unknownTerms
+      .filter(hasCorrectableLength)
+      .flatMap(({ word }) => selectCorrection(word, fuse.search(word)) ?? [])
+      .map(createSearchTerm);
     return [...knownTerms, ...correctedTerms];
   };
 }

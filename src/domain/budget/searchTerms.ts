@@ -3,6 +3,9 @@ import { normalizeSearchText } from '@src/domain/normalizeSearchText';
 /** Longer than any label. Bounds the work for a large pasted text. */
 const MAX_QUERY_LENGTH = 250;
 
+/** Each term costs one scan of the index. */
+const MAX_TERM_COUNT = 12;
+
 /** Shorter words, mostly acronyms, have no plural. */
 const MIN_INFLECTED_WORD_LENGTH = 3;
 
@@ -83,5 +86,5 @@ function selectQueryWords(query: string): string[] {
 
 export function parseSearchTerms(query: string): SearchTerm[] {
   const words = selectQueryWords(query.trim().slice(0, MAX_QUERY_LENGTH));
-  return [...new Set(words)].map(createSearchTerm);
+  return [...new Set(words)].slice(0, MAX_TERM_COUNT).map(createSearchTerm);
 }
