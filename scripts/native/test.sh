@@ -23,7 +23,7 @@ npx tsx scripts/native/checkModuleSignatures.ts "$output_directory/codegen"
 
 echo "Swift syntax and lint"
 find "${swift_directories[@]}" -name '*.swift' -print0 |
-  xargs -0 swiftc -parse -parse-as-library -module-name SyntaxCheck
+  xargs -0 swiftc -parse -parse-as-library -diagnostic-style llvm -module-name SyntaxCheck
 swift-format lint --strict --recursive "${swift_directories[@]}"
 
 echo "Swift vectors"
