@@ -1,7 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@src': './src', '@test': './test' } }],
+    [
+      'module-resolver',
+      { alias: { '@src': './src', '@test': './test', '@assets': './assets' } },
+    ],
     'react-native-worklets/plugin',
   ],
   env: {

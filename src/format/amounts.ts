@@ -1,6 +1,7 @@
 import type { Language } from '@src/domain/language';
 import { scaleToInteger } from '@src/domain/scaleToInteger';
 import {
+  addPlusSign,
   formatDecimal,
   formatScaledInteger,
   MINUS_SIGN,
@@ -120,4 +121,20 @@ export function formatBillionsInWords(
   return language === 'fr'
     ? `environ ${billions} milliards d’euros`
     : `about ${billions} billion euros`;
+}
+
+/** "+8 466 €", "−€120". */
+export function formatSignedEuros(
+  amountEur: number,
+  language: Language,
+): string {
+  return addPlusSign(amountEur, formatEuros(amountEur, language));
+}
+
+/** "+147,1 Md€", "−€24.0 bn". */
+export function formatSignedEuroBillions(
+  amountEur: number,
+  language: Language,
+): string {
+  return addPlusSign(amountEur, formatEuroBillions(amountEur, language));
 }

@@ -5,6 +5,9 @@ import { scaleToInteger } from '@src/domain/scaleToInteger';
 export const NO_BREAK_SPACE = '\u00A0';
 export const MINUS_SIGN = '\u2212';
 
+/** Stands in for a figure that a publisher has not given. */
+export const MISSING_VALUE = '–';
+
 /** Formats `scaledValue` / 10^`fractionDigits`. `scaledValue` must be an integer. */
 export function formatScaledInteger(
   scaledValue: number,

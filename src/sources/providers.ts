@@ -1,9 +1,6 @@
-/** The only hosts that the app contacts. */
-export const PROVIDER_ORIGINS = {
-  insee: 'https://bdm.insee.fr',
-  eurostat: 'https://ec.europa.eu',
-  ecb: 'https://data-api.ecb.europa.eu',
-  bundesbank: 'https://api.statistiken.bundesbank.de',
-} as const;
+import providerOrigins from './providerOrigins.json';
+
+/** The only hosts that the app contacts. They are JSON so that Vite's configuration can read them. */
+export const PROVIDER_ORIGINS = providerOrigins;
 
 export type ProviderId = keyof typeof PROVIDER_ORIGINS;

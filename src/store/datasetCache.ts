@@ -76,6 +76,12 @@ export function readDataset<Id extends DatasetId>(
   return selectDataset(id, readCacheEntry(storage, id), snapshot);
 }
 
+/** A period of a future year is a publisher's error, which a later response must be able to replace. */
+function isNewerPeriod(cachedPeriod: string, fetchedPeriod: string): boolean {
+  const cachedYear = Number(cachedPeriod.slice(0, 4));
+  return cachedPeriod > fetchedPeriod && cachedYear <= new Date().getFullYear();
+}
+
 /**
  * Stores `fetchedRecords`, since past periods get revised, unless the cache
  * already holds a newer period. Returns the dataset to show.
@@ -89,7 +95,10 @@ export function saveFetchedRecords<Id extends DatasetId>(
   const cachedRecords = readCacheEntry(storage, id)?.records;
   const isCacheNewer =
     cachedRecords !== undefined &&
-    getRefPeriod(id, cachedRecords) > getRefPeriod(id, fetchedRecords);
+    isNewerPeriod(
+      getRefPeriod(id, cachedRecords),
+      getRefPeriod(id, fetchedRecords),
+    );
   const entry: CacheEntry<Id> = {
     records: isCacheNewer ? cachedRecords : fetchedRecords,
     lastFetchedAt: new Date().toISOString(),

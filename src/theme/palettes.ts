@@ -26,7 +26,6 @@ export interface Palette {
   success: string;
   scrim: string;
   shadow: string;
-  /** France is always index 0 and Germany index 2. */
   chartSeries: string[];
   chartOthers: string;
 }

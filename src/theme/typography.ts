@@ -21,6 +21,7 @@ export const TEXT_VARIANTS = {
   lead: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 24 },
   cardTitle: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   smallFigure: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 20 },
+  donutFigure: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
   figure: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26 },
   screenTitle: { fontFamily: FONTS.bold, fontSize: 21, lineHeight: 28 },
   mediumFigure: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 31 },

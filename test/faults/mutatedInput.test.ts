@@ -8,7 +8,7 @@ import type { DatasetStore } from '@src/store/createDatasetStore';
 import { getDatasetKey } from '@src/store/datasetCache';
 import { DATASET_IDS } from '@src/store/datasetDeclarations';
 import { createFakeSources } from '@test/fakes/createFakeSources';
-import { createFakeStorage } from './createFakeStorage';
+import { createFakeStorage } from '@test/fakes/createFakeStorage';
 import { buildResponseBody } from '@test/providers/buildResponseBody';
 import {
   BUNDLED_RECORDS,

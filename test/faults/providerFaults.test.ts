@@ -5,7 +5,7 @@ import { createSources } from '@src/sources/createSources';
 import { REQUEST_TIMEOUT_MS } from '@src/sources/fetchText';
 import type { DatasetStore } from '@src/store/createDatasetStore';
 import { DATASET_IDS } from '@src/store/datasetDeclarations';
-import { createFakeStorage } from './createFakeStorage';
+import { createFakeStorage } from '@test/fakes/createFakeStorage';
 import { PROVIDER_FAULTS, type ProviderFault } from '@test/providers/faults';
 import {
   type ProviderServer,

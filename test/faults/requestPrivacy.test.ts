@@ -1,6 +1,6 @@
 import { createSources } from '@src/sources/createSources';
 import { DATASET_IDS } from '@src/store/datasetDeclarations';
-import { createFakeStorage } from './createFakeStorage';
+import { createFakeStorage } from '@test/fakes/createFakeStorage';
 import {
   type ProviderServer,
   type RecordedRequest,

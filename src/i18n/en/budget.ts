@@ -22,7 +22,10 @@ export const budget = {
     branch_one: '{{count}} branch',
     branch_other: '{{count}} branches',
   },
-  others: 'Others',
+  stateTitle: 'State spending',
+  socialTitle: 'Social benefits',
+  othersFromRank: 'Others, from rank {{rank}}',
+  costPerInhabitant: '{{cost}} per inhabitant',
   othersWithCount: 'Others ({{members}})',
   breadcrumb: { root: 'All missions', goUp: 'Back to {{label}}' },
   levels: {

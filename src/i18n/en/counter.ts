@@ -7,14 +7,14 @@ export const counter = {
   pause: 'Pause the counter',
   resume: 'Resume the counter',
   perInhabitant: 'Per inhabitant',
-  populationDate: 'population on 1 January {{year}}',
+  populationDate: '{{year}} population',
   gdpShare: 'Share of [GDP](gdp)',
   annualRise: 'Rise in 1 year',
   annualFall: 'Fall in 1 year',
   quarterRange: '{{start}} to {{end}}',
   interest: 'Yearly [interest](interest)',
   official: 'Official figure',
-  quarterEnd: 'end of {{month}}',
+  quarterEnd: 'end {{month}}',
   notices: {
     clockBeforeBase:
       'Your phone’s date is earlier than the last official figure: check the date. The counter shows that figure, with no estimate.',
@@ -29,9 +29,10 @@ export const counter = {
     unit: 'Chart unit',
     euros: '€ bn',
     gdpShare: '% of GDP',
-    caption: 'Official figures at the end of each quarter',
+    caption: 'Official quarterly figures',
   },
   methodLink: 'How is this worked out?',
+  methodHint: 'The formula and its measured error',
   shareText:
     'France’s public debt: {{estimate}} (Dettoscope estimate, {{dateTime}}).\nLast official figure: {{official}} at the end of {{quarter}}, or {{gdpShare}} of GDP.\nSource: INSEE, {{url}}',
   household: {

@@ -10,6 +10,7 @@ import { more } from './more';
 import { rates } from './rates';
 import { sources } from './sources';
 import { tutorial } from './tutorial';
+import { widget } from './widget';
 
 export const en: typeof fr = {
   alert,
@@ -23,4 +24,5 @@ export const en: typeof fr = {
   rates,
   sources,
   tutorial,
+  widget,
 };

@@ -2,6 +2,7 @@ export const sources = {
   title: 'Sources',
   intro:
     'The app asks these public bodies directly. Figures more than six hours old are requested again when you open it.',
+  refreshAll: 'Refresh all',
   publishers: {
     insee: 'INSEE',
     eurostat: 'Eurostat',

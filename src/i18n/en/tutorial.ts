@@ -18,6 +18,7 @@ export const tutorial = {
       '[Public debt](publicDebt) stands at {{gdpShare}} of [GDP](gdp) in {{quarter}}.',
   },
   budget: {
+    others: 'The other missions',
     title: 'Where does the money go?',
     body: 'Tap a slice of the State budget to see what it pays for. Try it here.',
   },

@@ -22,7 +22,10 @@ export const budget = {
     branch_one: '{{count}} branche',
     branch_other: '{{count}} branches',
   },
-  others: 'Autres',
+  stateTitle: 'Dépenses de l’État',
+  socialTitle: 'Prestations sociales',
+  othersFromRank: 'Autres, à partir du rang {{rank}}',
+  costPerInhabitant: '{{cost}} par habitant',
   othersWithCount: 'Autres ({{members}})',
   breadcrumb: { root: 'Toutes les missions', goUp: 'Remonter à {{label}}' },
   levels: {

@@ -7,7 +7,7 @@ export const counter = {
   pause: 'Mettre le compteur en pause',
   resume: 'Relancer le compteur',
   perInhabitant: 'Par habitant',
-  populationDate: 'population au 1er janvier {{year}}',
+  populationDate: 'population {{year}}',
   gdpShare: 'Part du [PIB](gdp)',
   annualRise: 'Hausse sur 1 an',
   annualFall: 'Baisse sur 1 an',
@@ -29,9 +29,10 @@ export const counter = {
     unit: 'Unité du graphique',
     euros: 'Md€',
     gdpShare: '% du PIB',
-    caption: 'Chiffres officiels en fin de trimestre',
+    caption: 'Chiffres officiels trimestriels',
   },
   methodLink: 'Comment est-ce calculé ?',
+  methodHint: 'La formule et son erreur mesurée',
   shareText:
     'Dette publique de la France : {{estimate}} (estimation Dettoscope du {{dateTime}}).\nDernier chiffre officiel : {{official}} à la fin du {{quarter}}, soit {{gdpShare}} du PIB.\nSource : Insee, {{url}}',
   household: {

@@ -9,6 +9,7 @@ import { more } from './more';
 import { rates } from './rates';
 import { sources } from './sources';
 import { tutorial } from './tutorial';
+import { widget } from './widget';
 
 export const fr = {
   alert,
@@ -22,4 +23,5 @@ export const fr = {
   rates,
   sources,
   tutorial,
+  widget,
 };

@@ -2,6 +2,7 @@ export const sources = {
   title: 'Sources',
   intro:
     'L’application interroge directement ces organismes publics. Les chiffres de plus de six heures sont redemandés à l’ouverture.',
+  refreshAll: 'Tout actualiser',
   publishers: {
     insee: 'Insee',
     eurostat: 'Eurostat',

@@ -18,7 +18,8 @@ export const tutorial = {
       'La [dette publique](publicDebt) représente {{gdpShare}} du [PIB](gdp) au {{quarter}}.',
   },
   budget: {
+    others: 'Les autres missions',
     title: 'Où va l’argent ?',
-    body: 'Touchez une part du budget de l’État pour voir ce qu’elle finance. Essayez ici.',
+    body: 'Touchez une part du budget de l’État pour voir ce qu’elle représente. Essayez ici.',
   },
 };

@@ -1,6 +1,6 @@
 import type { DatasetId } from '@src/domain/datasets/types';
 import { validateRecords } from '@src/domain/datasets/validateRecords';
-import { snapshot } from './snapshot';
+import { snapshot } from './bundledSnapshot';
 
 describe('snapshot', () => {
   it.each(Object.keys(snapshot.records) as DatasetId[])(

@@ -1,6 +1,10 @@
+import { createRequire } from 'node:module';
 import type { ProxyOptions } from 'vite';
+
 // A relative path, because Vite loads its configuration without the @src alias.
-import { PROVIDER_ORIGINS } from '../src/sources/providers.ts';
+const PROVIDER_ORIGINS: Record<string, string> = createRequire(import.meta.url)(
+  '../src/sources/providerOrigins.json',
+);
 
 /** A browser shares localhost cookies between all ports; these headers are not the app's. */
 const REMOVED_REQUEST_HEADERS = [

@@ -1,0 +1,5 @@
+declare module '*.ttf' {
+  /** A Metro asset id. */
+  const source: number;
+  export default source;
+}

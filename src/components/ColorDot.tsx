@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export const ColorDot = ({ color }: { color: string }): ReactElement => (
+  <View style={[styles.dot, { backgroundColor: color }]} />
+);
+
+const styles = StyleSheet.create({
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

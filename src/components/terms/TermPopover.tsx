@@ -1,0 +1,109 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type Text,
+} from 'react-native';
+import Popover, {
+  PopoverMode,
+  PopoverPlacement,
+  Rect,
+} from 'react-native-popover-view';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@src/components/AppText';
+import { Button } from '@src/components/Button';
+import { IconButton } from '@src/components/IconButton';
+import { createThemedStyles } from '@src/hooks/createThemedStyles';
+import { useModals, type TermRequest } from '@src/hooks/useModals';
+import { useScreenReaderFocus } from '@src/hooks/useScreenReaderFocus';
+import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '@src/theme/metrics';
+
+const MAX_WIDTH = 340;
+
+/** Keeps the arrow clear of the line of text around the touch. */
+const ANCHOR_HEIGHT = 24;
+
+export const TermPopover = ({ termId, anchor }: TermRequest): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { closeTerm, openModal } = useModals();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const titleRef = useScreenReaderFocus<Text>();
+
+  const isAnchorInUpperHalf = anchor !== null && anchor.y < window.height / 2;
+  const anchorProps = anchor && {
+    from: new Rect(anchor.x, anchor.y - ANCHOR_HEIGHT / 2, 1, ANCHOR_HEIGHT),
+    placement: isAnchorInUpperHalf
+      ? PopoverPlacement.BOTTOM
+      : PopoverPlacement.TOP,
+  };
+
+  return (
+    <Popover
+      {...anchorProps}
+      isVisible
+      // The default mode opens a second native modal, which fails on iOS.
+      mode={PopoverMode.JS_MODAL}
+      animationConfig={{
+        duration: isMotionReduced ? 0 : ANIMATION_DURATION_MS,
+      }}
+      backgroundStyle={styles.scrim}
+      displayAreaInsets={{ top: insets.top, bottom: insets.bottom }}
+      onRequestClose={closeTerm}
+      popoverStyle={styles.popover}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ width: Math.min(window.width - 2 * SPACING.lg, MAX_WIDTH) }}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.header}>
+          <AppText
+            ref={titleRef}
+            role="heading"
+            variant="cardTitle"
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {t(`glossary.terms.${termId}.term`)}
+          </AppText>
+          <IconButton
+            icon={X}
+            label={t('common.close')}
+            variant="plain"
+            onPress={closeTerm}
+          />
+        </View>
+        <AppText>{t(`glossary.terms.${termId}.definition`)}</AppText>
+        <Button
+          variant="link"
+          label={t('glossary.open')}
+          onPress={() => openModal({ name: 'glossary' })}
+          style={styles.link}
+        />
+      </ScrollView>
+    </Popover>
+  );
+};
+
+const useStyles = createThemedStyles(palette =>
+  StyleSheet.create({
+    scrim: { backgroundColor: palette.scrim },
+    popover: { borderRadius: RADIUS.card, backgroundColor: palette.surface },
+    content: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginRight: -SPACING.md,
+    },
+    title: { flex: 1 },
+    link: { alignSelf: 'flex-start', maxWidth: '100%' },
+  }),
+);

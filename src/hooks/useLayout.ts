@@ -1,0 +1,31 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_CONTENT_WIDTH, SPACING } from '@src/theme/metrics';
+
+const LARGE_TEXT_SCALE = 1.3;
+
+/** Two figure cards fit side by side from this width, at 100 % text size. */
+const MIN_TWO_COLUMN_WIDTH = 355;
+
+export interface Layout {
+  fontScale: number;
+  isLargeText: boolean;
+  /** True when the screen is too narrow, for its text size, to hold two columns. */
+  isSingleColumn: boolean;
+  /** The width between the screen's margins. */
+  contentWidth: number;
+  /** The width inside a card's padding. */
+  cardInnerWidth: number;
+}
+
+export function useLayout(): Layout {
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = Math.min(width, MAX_CONTENT_WIDTH);
+  const contentWidth = columnWidth - 2 * SPACING.lg;
+  return {
+    fontScale,
+    isLargeText: fontScale >= LARGE_TEXT_SCALE,
+    isSingleColumn: columnWidth / fontScale < MIN_TWO_COLUMN_WIDTH,
+    contentWidth,
+    cardInnerWidth: contentWidth - 2 * SPACING.lg,
+  };
+}

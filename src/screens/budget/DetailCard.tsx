@@ -1,0 +1,127 @@
+import Share from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type Text } from 'react-native';
+import { AppText } from '@src/components/AppText';
+import { Card } from '@src/components/Card';
+import { ColorDot } from '@src/components/ColorDot';
+import { IconButton } from '@src/components/IconButton';
+import type { BudgetListing } from '@src/domain/budget/listing';
+import { computeSharePct } from '@src/domain/budget/slices';
+import { formatEuroCompact } from '@src/format/amounts';
+import { formatShare } from '@src/format/numbers';
+import { useLanguage } from '@src/hooks/useLanguage';
+import { useLayout } from '@src/hooks/useLayout';
+import { usePalette } from '@src/hooks/usePalette';
+import { useScreenReaderFocus } from '@src/hooks/useScreenReaderFocus';
+import { useSystemActions } from '@src/hooks/useSystemActions';
+import { getSliceColor } from '@src/theme/getSliceColor';
+import { SPACING } from '@src/theme/metrics';
+import { FigureTiles } from './FigureTiles';
+import { useCostPerInhabitant } from './useCostPerInhabitant';
+
+export interface SelectionProps {
+  listing: BudgetListing;
+  /** The index of the selected item in `listing.items`. */
+  rankIndex: number;
+  onClose(): void;
+  ref: Ref<View>;
+}
+
+export interface SharedFigures {
+  label: string;
+  amount: string;
+  cost: string;
+}
+
+interface DetailCardProps extends SelectionProps {
+  buildShareText(figures: SharedFigures): string;
+  /** Stands between the title and the figures. */
+  subtitle?: ReactNode;
+  children: ReactNode;
+}
+
+/** What the detail of a budget node and of a social branch have in common. */
+export const DetailCard = ({
+  listing,
+  rankIndex,
+  onClose,
+  ref,
+  buildShareText,
+  subtitle,
+  children,
+}: DetailCardProps): ReactElement => {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const palette = usePalette();
+  const { isLargeText } = useLayout();
+  const { shareText } = useSystemActions();
+  const item = listing.items[rankIndex];
+  const titleRef = useScreenReaderFocus<Text>(item.id);
+  const label = item.label[language];
+  const amount = formatEuroCompact(item.amountEur, language);
+  const cost = useCostPerInhabitant(item.amountEur);
+
+  return (
+    <Card ref={ref} testID="budget-detail">
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
+        <View style={!isLargeText && styles.titles}>
+          <View style={styles.titleLine}>
+            <ColorDot color={getSliceColor(palette, rankIndex)} />
+            <AppText
+              ref={titleRef}
+              role="heading"
+              variant="cardTitle"
+              style={styles.titles}
+            >
+              {label}
+            </AppText>
+          </View>
+          {subtitle}
+        </View>
+        <View style={[styles.buttons, isLargeText && styles.stackedButtons]}>
+          <IconButton
+            icon={Share}
+            label={t('common.share')}
+            variant="plain"
+            onPress={() => shareText(buildShareText({ label, amount, cost }))}
+          />
+          <IconButton
+            icon={X}
+            label={t('budget.detail.close')}
+            variant="plain"
+            onPress={onClose}
+          />
+        </View>
+      </View>
+      <FigureTiles
+        tiles={[
+          { value: amount, caption: t('budget.detail.amount') },
+          {
+            value: formatShare(
+              computeSharePct(item.amountEur, listing.totalEur),
+              language,
+            ),
+            caption: t(`budget.shareOf.${listing.kind}`),
+          },
+          { value: cost, caption: t('budget.detail.perInhabitant') },
+        ]}
+      />
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  stackedHeader: { flexDirection: 'column-reverse', gap: SPACING.sm },
+  titles: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  buttons: {
+    flexDirection: 'row',
+    marginVertical: -11,
+    marginRight: -SPACING.md,
+  },
+  stackedButtons: { alignSelf: 'flex-end' },
+});
