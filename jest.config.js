@@ -17,13 +17,15 @@ const transformIgnorePatterns = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, a first render also transpiles React Native, which takes a minute.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,scripts,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/native/'],
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns,
     },
     {

@@ -6,7 +6,10 @@ import type { Sources } from '@src/services/sources';
 import { readDataset, saveFetchedRecords, type Dataset } from './datasetCache';
 import { DATASET_IDS, DATASETS } from './datasetDeclarations';
 
-export const MAX_CACHE_AGE_MS = 6 * 60 * 60 * 1000;
+const MAX_CACHE_AGE_MS = 6 * 60 * 60 * 1000;
+
+/** With a `staleTime` of 0, data dated in the future would stay fresh until that date. */
+const ALWAYS_STALE = -Infinity;
 
 export interface DatasetQueryOptions<Id extends DatasetId> {
   queryKey: QueryKey;
@@ -55,7 +58,9 @@ function createQueryClient(onFetched?: (id: DatasetId) => void): QueryClient {
         gcTime: Infinity,
         // A fetch date in the future comes from a wrong clock, and counts as stale.
         staleTime: query =>
-          query.state.dataUpdatedAt > Date.now() ? 0 : MAX_CACHE_AGE_MS,
+          query.state.dataUpdatedAt > Date.now()
+            ? ALWAYS_STALE
+            : MAX_CACHE_AGE_MS,
       },
     },
   });
@@ -115,7 +120,10 @@ export function createDatasetStore({
     async refreshDatasets(ids) {
       const results = await Promise.allSettled(
         ids.map(id =>
-          queryClient.fetchQuery({ ...getQueryOptions(id), staleTime: 0 }),
+          queryClient.fetchQuery({
+            ...getQueryOptions(id),
+            staleTime: ALWAYS_STALE,
+          }),
         ),
       );
       return ids.filter((_id, index) => results[index].status === 'rejected');

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -26,6 +25,7 @@ import { useModals } from '@src/hooks/useModals';
 import { useScreenReaderFocus } from '@src/hooks/useScreenReaderFocus';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@src/theme/metrics';
 import { MAX_BAR_TITLE_SCALE } from './HeaderBar';
+import { Scrim } from './Scrim';
 
 const DISMISS_DISTANCE = 90;
 
@@ -66,7 +66,6 @@ export const Sheet = ({
     },
   });
 
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const sheetStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: (1 - progress.get()) * windowHeight + dragY.get() },
@@ -75,9 +74,7 @@ export const Sheet = ({
 
   return (
     <>
-      <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
-        <Pressable tabIndex={-1} onPress={closeModal} style={styles.fill} />
-      </Animated.View>
+      <Scrim opacity={progress} onPress={closeModal} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
@@ -124,7 +121,6 @@ export const Sheet = ({
 const useStyles = createThemedStyles(palette =>
   StyleSheet.create({
     fill: { flex: 1 },
-    scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
     container: {
       flex: 1,
       justifyContent: 'flex-end',

@@ -18,7 +18,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@src/components/AppText';
 import { Button } from '@src/components/Button';
 import { IconButton } from '@src/components/IconButton';
+import { Scrim } from '@src/components/layout/Scrim';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
+import { useMountProgress } from '@src/hooks/useAnimatedTarget';
 import { useModals, type TermRequest } from '@src/hooks/useModals';
 import { useScreenReaderFocus } from '@src/hooks/useScreenReaderFocus';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '@src/theme/metrics';
@@ -35,6 +37,7 @@ export const TermPopover = ({ termId, anchor }: TermRequest): ReactElement => {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  const progress = useMountProgress();
   const titleRef = useScreenReaderFocus<Text>();
 
   const isAnchorInUpperHalf = anchor !== null && anchor.y < window.height / 2;
@@ -46,56 +49,60 @@ export const TermPopover = ({ termId, anchor }: TermRequest): ReactElement => {
   };
 
   return (
-    <Popover
-      {...anchorProps}
-      isVisible
-      // The default mode opens a second native modal, which fails on iOS.
-      mode={PopoverMode.JS_MODAL}
-      animationConfig={{
-        duration: isMotionReduced ? 0 : ANIMATION_DURATION_MS,
-      }}
-      backgroundStyle={styles.scrim}
-      displayAreaInsets={{ top: insets.top, bottom: insets.bottom }}
-      onRequestClose={closeTerm}
-      popoverStyle={styles.popover}
-    >
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={{ width: Math.min(window.width - 2 * SPACING.lg, MAX_WIDTH) }}
-        contentContainerStyle={styles.content}
+    <>
+      <Scrim opacity={progress} onPress={closeTerm} />
+      <Popover
+        {...anchorProps}
+        isVisible
+        // The default mode opens a second native modal, which fails on iOS.
+        mode={PopoverMode.JS_MODAL}
+        animationConfig={{
+          duration: isMotionReduced ? 0 : ANIMATION_DURATION_MS,
+        }}
+        // The library's own backdrop is a button that cannot be given a name.
+        backgroundStyle={styles.hidden}
+        displayAreaInsets={{ top: insets.top, bottom: insets.bottom }}
+        onRequestClose={closeTerm}
+        popoverStyle={styles.popover}
       >
-        <View style={styles.header}>
-          <AppText
-            ref={titleRef}
-            role="heading"
-            variant="cardTitle"
-            maxFontSizeMultiplier={1.5}
-            style={styles.title}
-          >
-            {t(`glossary.terms.${termId}.term`)}
-          </AppText>
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            variant="plain"
-            onPress={closeTerm}
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{ width: Math.min(window.width - 2 * SPACING.lg, MAX_WIDTH) }}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.header}>
+            <AppText
+              ref={titleRef}
+              role="heading"
+              variant="cardTitle"
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
+              {t(`glossary.terms.${termId}.term`)}
+            </AppText>
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              variant="plain"
+              onPress={closeTerm}
+            />
+          </View>
+          <AppText>{t(`glossary.terms.${termId}.definition`)}</AppText>
+          <Button
+            variant="link"
+            label={t('glossary.open')}
+            onPress={() => openModal({ name: 'glossary' })}
+            style={styles.link}
           />
-        </View>
-        <AppText>{t(`glossary.terms.${termId}.definition`)}</AppText>
-        <Button
-          variant="link"
-          label={t('glossary.open')}
-          onPress={() => openModal({ name: 'glossary' })}
-          style={styles.link}
-        />
-      </ScrollView>
-    </Popover>
+        </ScrollView>
+      </Popover>
+    </>
   );
 };
 
 const useStyles = createThemedStyles(palette =>
   StyleSheet.create({
-    scrim: { backgroundColor: palette.scrim },
+    hidden: { display: 'none' },
     popover: { borderRadius: RADIUS.card, backgroundColor: palette.surface },
     content: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
     header: {

@@ -82,7 +82,7 @@ export const ChartTablePage = ({
 
   return (
     <PageFrame title={table.title}>
-      <ScrollView horizontal bounces={false} tabIndex={0}>
+      <ScrollView horizontal bounces={false} tabIndex={0} testID="chart-table">
         <View style={{ width: tableWidth }}>
           <View aria-hidden style={[styles.row, styles.headerRow]}>
             {renderCells(headerLabels, 'captionStrong')}
