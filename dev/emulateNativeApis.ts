@@ -1,4 +1,5 @@
 import { AccessibilityInfo, BackHandler, Dimensions } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 /** Reports the body as the window, with the text size that react-native-web fixes at 1. */
 function emulateDimensions(fontScale: number): void {
@@ -51,6 +52,8 @@ function emulateScreenReaderFocus(): void {
 /** Adds the React Native APIs that react-native-web lacks. */
 export function emulateNativeApis(fontScale: number): void {
   emulateDimensions(fontScale);
+  // Detaches the inactive tabs, which is the default on a phone only.
+  enableScreens();
   emulateBackHandler();
   emulateScreenReaderFocus();
 }

@@ -3,12 +3,10 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@src/hooks/usePalette';
 import type { ColorToken } from '@src/theme/palettes';
 import {
-  MAX_LARGE_TEXT_SCALE,
+  getMaxTextScale,
   TEXT_VARIANTS,
   type TextVariant,
 } from '@src/theme/typography';
-
-const LARGE_FONT_SIZE = 20;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -28,10 +26,9 @@ export const AppText = ({
   ...textProps
 }: AppTextProps): ReactElement => {
   const palette = usePalette();
-  const isLarge = TEXT_VARIANTS[variant].fontSize >= LARGE_FONT_SIZE;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_TEXT_SCALE : undefined}
+      maxFontSizeMultiplier={getMaxTextScale(TEXT_VARIANTS[variant].fontSize)}
       style={[
         TEXT_VARIANTS[variant],
         { color: palette[color] },

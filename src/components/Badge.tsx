@@ -12,13 +12,14 @@ const TONES = {
   primary: { background: 'surfaceTint', foreground: 'primary' },
   neutral: { background: 'surfaceTint', foreground: 'text' },
   muted: { background: 'background', foreground: 'textSecondary' },
+  plain: { background: 'surface', foreground: 'textSecondary' },
   warning: { background: 'warningSurface', foreground: 'warningText' },
   header: { background: 'headerWell', foreground: 'onHeader' },
 } satisfies Record<string, { background: ColorToken; foreground: ColorToken }>;
 
 export type BadgeTone = keyof typeof TONES;
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: BadgeTone;
   icon?: LucideIcon;
@@ -41,7 +42,12 @@ export const Badge = ({
     >
       {icon && <Icon icon={icon} size={14} color={foreground} />}
       {dotColor !== undefined && <ColorDot color={dotColor} />}
-      <AppText variant="captionStrong" color={foreground} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={foreground}
+        isCentered={!icon && dotColor === undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

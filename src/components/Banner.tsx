@@ -59,5 +59,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   content: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
+  action: {
+    alignSelf: 'flex-start',
+    marginBottom: -SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
 });

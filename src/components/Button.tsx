@@ -77,7 +77,7 @@ const useStyles = createThemedStyles(palette =>
       paddingHorizontal: 14,
       backgroundColor: palette.surfaceTint,
     },
-    link: { gap: 6 },
+    link: { gap: 6, paddingVertical: SPACING.sm },
     label: { flexShrink: 1 },
   }),
 );

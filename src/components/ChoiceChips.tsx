@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge } from './Badge';
+import { Chip, CHIP_PADDING } from './Chip';
 import { ChipRow } from './ChipRow';
 import type { ChoiceProps } from './SegmentedControl';
-import { Touchable } from './Touchable';
 
 /** A choice between options of a chart, inside a card. */
 export function ChoiceChips<Value extends string>({
@@ -17,18 +16,14 @@ export function ChoiceChips<Value extends string>({
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Chip
             key={option.value}
             role="radio"
             aria-checked={isSelected}
+            label={option.label}
+            tone={isSelected ? 'primary' : 'plain'}
             onPress={() => onChange(option.value)}
-          >
-            <Badge
-              label={option.label}
-              tone={isSelected ? 'primary' : 'muted'}
-              style={!isSelected && styles.unselected}
-            />
-          </Touchable>
+          />
         );
       })}
     </ChipRow>
@@ -36,7 +31,5 @@ export function ChoiceChips<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  // The 44 pt targets reach into the gaps around the chips.
-  group: { flexShrink: 1, columnGap: 0, marginVertical: -8 },
-  unselected: { backgroundColor: 'transparent' },
+  group: { flexShrink: 1, columnGap: 0, marginVertical: -CHIP_PADDING },
 });

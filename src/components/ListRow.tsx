@@ -45,8 +45,12 @@ export const ListRow = ({
         </AppText>
         {isLargeText && valueText}
       </View>
-      {!isLargeText && valueText}
-      <Icon icon={ChevronRight} size={18} color="textSecondary" />
+      {!isLargeText && (
+        <>
+          {valueText}
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        </>
+      )}
     </Touchable>
   );
 };

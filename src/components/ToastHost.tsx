@@ -12,6 +12,9 @@ import { RADIUS, SPACING } from '@src/theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+/** Clears the tab bar, and the button at the foot of a sheet. */
+const BOTTOM_CLEARANCE = 80;
+
 interface ToastCardProps {
   type: ToastType;
   message: string | undefined;
@@ -44,7 +47,8 @@ const TOAST_CONFIG: ToastConfig = {
 export const ToastHost = (): ReactElement => (
   <Toast
     config={TOAST_CONFIG}
-    topOffset={useSafeAreaInsets().top + SPACING.sm}
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_CLEARANCE}
   />
 );
 
@@ -57,7 +61,9 @@ const useStyles = createThemedStyles(palette =>
       minHeight: 52,
       padding: SPACING.md,
       borderRadius: RADIUS.button,
-      backgroundColor: palette.surface,
+      borderWidth: 1,
+      borderColor: palette.controlBorder,
+      backgroundColor: palette.surfaceTint,
       boxShadow: `0 4px 14px ${palette.shadow}`,
     },
     bar: { alignSelf: 'stretch', width: 3, borderRadius: 2 },

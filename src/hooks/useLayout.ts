@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from '@src/theme/metrics';
+import { MAX_TEXT_SCALE } from '@src/theme/typography';
 
 const LARGE_TEXT_SCALE = 1.3;
 
@@ -18,8 +19,9 @@ export interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = Math.min(width, MAX_CONTENT_WIDTH);
+  const window = useWindowDimensions();
+  const fontScale = Math.min(window.fontScale, MAX_TEXT_SCALE);
+  const columnWidth = Math.min(window.width, MAX_CONTENT_WIDTH);
   const contentWidth = columnWidth - 2 * SPACING.lg;
   return {
     fontScale,

@@ -7,8 +7,18 @@ export const FONTS = {
   bold: 'Montserrat-Bold',
 } as const;
 
-/** Text of 20 pt and more follows the system size up to this factor, like system titles. */
+/** Text follows the system size up to 200 %, for which every layout is built. */
+export const MAX_TEXT_SCALE = 2;
+
+/** Titles and figures are large already, and grow less, as system titles do. */
 export const MAX_LARGE_TEXT_SCALE = 1.6;
+
+export function getMaxTextScale(fontSize: number): number {
+  if (fontSize >= 20) {
+    return MAX_LARGE_TEXT_SCALE;
+  }
+  return fontSize >= 16 ? 1.8 : MAX_TEXT_SCALE;
+}
 
 export const TEXT_VARIANTS = {
   micro: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15 },

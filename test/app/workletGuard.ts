@@ -3,7 +3,7 @@ function findPlainFunctions(worklet, path = 'callback') {
   if (worklet.__workletHash === undefined) {
     return [path];
   }
-  return Object.entries(worklet.__closure)
+  return Object.entries(worklet.__closure ?? {})
     .filter(([, value]) => typeof value === 'function')
     .flatMap(([name, value]) =>
       findPlainFunctions(value, `${path} > ${value.name || name}`),

@@ -2,11 +2,9 @@ import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '@src/components/Badge';
-import { Touchable } from '@src/components/Touchable';
+import { Chip, CHIP_PADDING } from '@src/components/Chip';
 import { useLanguage } from '@src/hooks/useLanguage';
 import { useModals } from '@src/hooks/useModals';
-import { SPACING } from '@src/theme/metrics';
 import { buildChartTable, type TableColumn } from './buildChartTable';
 
 interface TableButtonProps {
@@ -23,7 +21,9 @@ export const TableButton = ({
   const language = useLanguage();
   const { openModal } = useModals();
   return (
-    <Touchable
+    <Chip
+      icon={Table}
+      label={t('common.chart.table')}
       onPress={() =>
         openModal({
           name: 'chartTable',
@@ -31,10 +31,8 @@ export const TableButton = ({
         })
       }
       style={styles.button}
-    >
-      <Badge icon={Table} label={t('common.chart.table')} />
-    </Touchable>
+    />
   );
 };
 
-const styles = StyleSheet.create({ button: { marginVertical: -SPACING.sm } });
+const styles = StyleSheet.create({ button: { marginVertical: -CHIP_PADDING } });

@@ -14,7 +14,7 @@ export const MAX_AXIS_TEXT_SCALE = 1.4;
 /** Estimates for the `micro` text variant at 100 %. */
 const CHARACTER_WIDTH = 6.6;
 const LABEL_HEIGHT = 15;
-const TIME_LABEL_WIDTH = 52;
+const TIME_LABEL_WIDTH = 44;
 
 /** Room for the dot of the last point. */
 const DOT_MARGIN = 8;

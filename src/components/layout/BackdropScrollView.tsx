@@ -38,6 +38,7 @@ export const BackdropScrollView = ({
         ref={scrollRef}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         {...scrollViewProps}
       >
         <View ref={contentRef} collapsable={false}>

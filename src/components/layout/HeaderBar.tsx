@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
+import { usePalette } from '@src/hooks/usePalette';
+import { HeaderWaves } from '@src/images/HeaderWaves';
 import { MIN_TOUCH_SIZE, SPACING } from '@src/theme/metrics';
 import { Column } from './Column';
 
@@ -21,9 +23,11 @@ export const HeaderBar = ({
   accessory,
 }: HeaderBarProps): ReactElement => {
   const styles = useStyles();
+  const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}>
+      <HeaderWaves color={palette.onHeader} part="bar" />
       <Column>
         <View style={styles.row}>{children}</View>
         {accessory}

@@ -107,6 +107,7 @@ export const Sheet = ({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             contentContainerStyle={styles.body}
           >
             {children}

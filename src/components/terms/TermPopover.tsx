@@ -21,6 +21,7 @@ import { IconButton } from '@src/components/IconButton';
 import { Scrim } from '@src/components/layout/Scrim';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
 import { useMountProgress } from '@src/hooks/useAnimatedTarget';
+import { useLayout } from '@src/hooks/useLayout';
 import { useModals, type TermRequest } from '@src/hooks/useModals';
 import { useScreenReaderFocus } from '@src/hooks/useScreenReaderFocus';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '@src/theme/metrics';
@@ -37,16 +38,19 @@ export const TermPopover = ({ termId, anchor }: TermRequest): ReactElement => {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  const { isLargeText } = useLayout();
   const progress = useMountProgress();
   const titleRef = useScreenReaderFocus<Text>();
 
   const isAnchorInUpperHalf = anchor !== null && anchor.y < window.height / 2;
-  const anchorProps = anchor && {
-    from: new Rect(anchor.x, anchor.y - ANCHOR_HEIGHT / 2, 1, ANCHOR_HEIGHT),
-    placement: isAnchorInUpperHalf
-      ? PopoverPlacement.BOTTOM
-      : PopoverPlacement.TOP,
-  };
+  // Large text needs the whole height, so the popover then floats in the middle.
+  const anchorProps = anchor &&
+    !isLargeText && {
+      from: new Rect(anchor.x, anchor.y - ANCHOR_HEIGHT / 2, 1, ANCHOR_HEIGHT),
+      placement: isAnchorInUpperHalf
+        ? PopoverPlacement.BOTTOM
+        : PopoverPlacement.TOP,
+    };
 
   return (
     <>

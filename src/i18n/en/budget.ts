@@ -79,7 +79,7 @@ export const budget = {
   search: {
     title: 'Search the budget',
     placeholder: 'Prisons, schools, housing…',
-    suggestionsTitle: 'What is spent on…',
+    suggestionsTitle: 'Try searching for',
     suggestions:
       'prisons, schools, police, army, housing, firefighters, interest, universities, pensions, culture',
     hint: 'The search covers {{nodeCount}} missions, programmes and actions, and the branches of social protection.',

@@ -11,6 +11,6 @@ export const europe = {
   tableTitle: 'Debt as % of GDP',
   reference: 'EU reference: {{value}}',
   emptyTitle: 'Every line is hidden',
-  emptyBody: 'Tap a country below to show it.',
+  emptyBody: 'Tap a name below to show its line.',
   note: 'These are year-end ratios, so France’s differs from the quarterly one on Counter. The [euro area](euroArea) has 21 countries. The 60% reference comes from the [Maastricht criteria](maastrichtCriteria).',
 };

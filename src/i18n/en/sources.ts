@@ -13,7 +13,7 @@ export const sources = {
   },
   series: {
     debtQuarters: 'Quarterly general government debt',
-    population: 'Population of France on 1 January',
+    population: 'Population of France on 1 January',
     publicFinances: 'Interest paid and public deficit',
     bondYields: '10-year yields, France and Germany',
     bundYields: 'Daily 10-year Bund yield',

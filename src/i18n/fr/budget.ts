@@ -79,7 +79,7 @@ export const budget = {
   search: {
     title: 'Chercher dans le budget',
     placeholder: 'Prisons, écoles, APL…',
-    suggestionsTitle: 'Combien coûte…',
+    suggestionsTitle: 'Idées de recherche',
     suggestions:
       'prisons, écoles, police, armée, APL, pompiers, intérêts, universités, retraites, culture',
     hint: 'La recherche couvre {{nodeCount}} missions, programmes et actions, et les branches de la protection sociale.',

@@ -11,6 +11,6 @@ export const europe = {
   tableTitle: 'Dette en % du PIB',
   reference: 'Référence UE : {{value}}',
   emptyTitle: 'Toutes les courbes sont masquées',
-  emptyBody: 'Touchez un pays ci-dessous pour l’afficher.',
+  emptyBody: 'Touchez un nom ci-dessous pour afficher sa courbe.',
   note: 'Ces ratios sont ceux de fin d’année : celui de la France diffère donc du ratio trimestriel du compteur. La [zone euro](euroArea) compte 21 pays. La référence de 60 % vient des [critères de Maastricht](maastrichtCriteria).',
 };

@@ -12,7 +12,7 @@ export const method = {
     annualChange: 'Variation sur 12 mois',
     h1Share: 'Part du premier semestre',
     currentRate: 'Rythme actuel, par seconde',
-    averageRate: 'Rythme moyen sur l’année, par seconde',
+    averageRate: 'Moyenne annuelle, par seconde',
     population: 'Population au 1er janvier {{year}}',
   },
   error: {

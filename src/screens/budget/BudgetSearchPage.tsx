@@ -2,15 +2,14 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@src/components/AppText';
-import { Badge } from '@src/components/Badge';
 import { Banner } from '@src/components/Banner';
 import { Card } from '@src/components/Card';
 import { CardHeader } from '@src/components/CardHeader';
+import { Chip } from '@src/components/Chip';
 import { ChipRow } from '@src/components/ChipRow';
 import { EmptyState } from '@src/components/EmptyState';
 import { Page } from '@src/components/layout/Page';
 import { SearchField } from '@src/components/SearchField';
-import { Touchable } from '@src/components/Touchable';
 import { getBudget } from '@src/data/budget';
 import type { BudgetTarget } from '@src/hooks/routes';
 import { useModals } from '@src/hooks/useModals';
@@ -55,12 +54,11 @@ export const BudgetSearchPage = ({
             {t('budget.search.suggestions')
               .split(', ')
               .map(suggestion => (
-                <Touchable
+                <Chip
                   key={suggestion}
+                  label={suggestion}
                   onPress={() => setQuery(suggestion)}
-                >
-                  <Badge label={suggestion} />
-                </Touchable>
+                />
               ))}
           </ChipRow>
           <AppText variant="caption" color="textSecondary">

@@ -66,19 +66,16 @@ export const DetailCard = ({
   return (
     <Card ref={ref} testID="budget-detail">
       <View style={isLargeText ? styles.stackedHeader : styles.header}>
-        <View style={!isLargeText && styles.titles}>
-          <View style={styles.titleLine}>
-            <ColorDot color={getSliceColor(palette, rankIndex)} />
-            <AppText
-              ref={titleRef}
-              role="heading"
-              variant="cardTitle"
-              style={styles.titles}
-            >
-              {label}
-            </AppText>
-          </View>
-          {subtitle}
+        <View style={[styles.titleLine, !isLargeText && styles.title]}>
+          <ColorDot color={getSliceColor(palette, rankIndex)} />
+          <AppText
+            ref={titleRef}
+            role="heading"
+            variant="cardTitle"
+            style={styles.title}
+          >
+            {label}
+          </AppText>
         </View>
         <View style={[styles.buttons, isLargeText && styles.stackedButtons]}>
           <IconButton
@@ -95,6 +92,9 @@ export const DetailCard = ({
           />
         </View>
       </View>
+      {subtitle !== undefined && (
+        <View style={styles.subtitle}>{subtitle}</View>
+      )}
       <FigureTiles
         tiles={[
           { value: amount, caption: t('budget.detail.amount') },
@@ -116,7 +116,8 @@ export const DetailCard = ({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   stackedHeader: { flexDirection: 'column-reverse', gap: SPACING.sm },
-  titles: { flex: 1 },
+  title: { flex: 1 },
+  subtitle: { marginTop: -SPACING.sm },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   buttons: {
     flexDirection: 'row',

@@ -2,15 +2,14 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@src/components/Badge';
 import { Card } from '@src/components/Card';
 import { CardHeader } from '@src/components/CardHeader';
 import { LineChart } from '@src/components/charts/LineChart';
 import { TableButton } from '@src/components/charts/TableButton';
 import type { ChartSeries } from '@src/components/charts/types';
+import { Chip, CHIP_PADDING } from '@src/components/Chip';
 import { ChipRow } from '@src/components/ChipRow';
 import { EmptyState } from '@src/components/EmptyState';
-import { Touchable } from '@src/components/Touchable';
 import {
   EURO_AREAS,
   type EuroArea,
@@ -20,7 +19,6 @@ import { formatPercent } from '@src/format/numbers';
 import { useLanguage } from '@src/hooks/useLanguage';
 import { usePalette } from '@src/hooks/usePalette';
 import { getAreaColor } from '@src/theme/getAreaColor';
-import { SPACING } from '@src/theme/metrics';
 
 const EU_REFERENCE_PCT = 60;
 const CHART_HEIGHT = 232;
@@ -106,18 +104,16 @@ export const TrendCard = ({
         {allSeries.map(({ id, label, color }) => {
           const isVisible = !hiddenIds.includes(id);
           return (
-            <Touchable
+            <Chip
               key={id}
               role="checkbox"
               aria-checked={isVisible}
+              label={label}
               onPress={() => toggleSeries(id)}
-            >
-              {isVisible ? (
-                <Badge tone="neutral" dotColor={color} label={label} />
-              ) : (
-                <Badge tone="muted" icon={EyeOff} label={label} />
-              )}
-            </Touchable>
+              {...(isVisible
+                ? { tone: 'neutral', dotColor: color }
+                : { tone: 'muted', icon: EyeOff })}
+            />
           );
         })}
       </ChipRow>
@@ -127,5 +123,5 @@ export const TrendCard = ({
 
 const styles = StyleSheet.create({
   empty: { justifyContent: 'center', minHeight: CHART_HEIGHT },
-  legend: { marginVertical: -SPACING.sm },
+  legend: { marginVertical: -CHIP_PADDING },
 });

@@ -15,7 +15,7 @@ import {
 } from '@src/data/about';
 import { usePalette } from '@src/hooks/usePalette';
 import { AppMark } from '@src/images/AppMark';
-import { HeaderArtwork } from '@src/images/HeaderArtwork';
+import { HeaderGradient } from '@src/images/HeaderGradient';
 import { SPACING } from '@src/theme/metrics';
 import { TextCard } from './TextCard';
 
@@ -38,7 +38,7 @@ export const AboutPage = (): ReactElement => {
     <Page title={t('more.about.title')}>
       <Card style={styles.identity}>
         <View style={styles.icon}>
-          <HeaderArtwork palette={palette} />
+          <HeaderGradient palette={palette} />
           <View>
             <AppMark size={46} color={palette.onHeader} />
           </View>

@@ -7,7 +7,7 @@ import { formatQuarter } from '@src/format/dates';
 import { useLanguage } from '@src/hooks/useLanguage';
 import { usePalette } from '@src/hooks/usePalette';
 import { AppMark } from '@src/images/AppMark';
-import { HeaderArtwork } from '@src/images/HeaderArtwork';
+import { HeaderGradient } from '@src/images/HeaderGradient';
 import { SPACING } from '@src/theme/metrics';
 
 /** The picture keeps a widget's proportions at every text size. */
@@ -31,7 +31,7 @@ export const WidgetPicture = ({
   } as const;
   return (
     <View accessible style={styles.widget}>
-      <HeaderArtwork palette={palette} />
+      <HeaderGradient palette={palette} />
       <View style={styles.content}>
         <View style={styles.header}>
           <AppText {...textProps} variant="labelStrong" style={styles.title}>

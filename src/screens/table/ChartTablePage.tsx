@@ -13,12 +13,14 @@ import { PageFrame } from '@src/components/layout/Page';
 import { MISSING_VALUE } from '@src/format/numbers';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
 import type { ChartTable, ChartTableRow } from '@src/hooks/routes';
+import { useLayout } from '@src/hooks/useLayout';
 import { SPACING } from '@src/theme/metrics';
 
 /** An estimate for the `captionStrong` text variant at 100 %. */
-const CHARACTER_WIDTH = 7;
+const CHARACTER_WIDTH = 7.7;
+const COLUMN_GAP = 6;
 
-/** The longest text of each column, the period's first. */
+/** The character count of each column's longest text, without its narrow spaces. A header can wrap. */
 function measureColumns(
   headerLabels: string[],
   rows: ChartTableRow[],
@@ -40,10 +42,11 @@ export const ChartTablePage = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const { fontScale } = useLayout();
   const headerLabels = [t('common.chart.period'), ...table.columnLabels];
   const columnWidths = measureColumns(headerLabels, table.rows).map(
-    length => length * CHARACTER_WIDTH * fontScale + SPACING.xs,
+    length => length * CHARACTER_WIDTH * fontScale + COLUMN_GAP,
   );
   const tableWidth = Math.max(
     columnWidths.reduce((sum, width) => sum + width) + 2 * SPACING.md,
@@ -128,7 +131,7 @@ const useStyles = createThemedStyles(palette =>
       borderColor: palette.border,
       backgroundColor: palette.surface,
     },
-    headerRow: { backgroundColor: palette.surfaceTint },
+    headerRow: { alignItems: 'flex-end', backgroundColor: palette.surfaceTint },
     cell: { flexGrow: 1 },
     valueCell: { textAlign: 'right' },
   }),
