@@ -54,10 +54,11 @@ export const FigureCanvas = memo(
     const euroGlyphs = useDerivedValue(() => layout.get().euroGlyphs);
     const centGlyphs = useDerivedValue(() => layout.get().centGlyphs);
     const transform = useDerivedValue(() => {
+      const layoutWidth = layout.get().width;
       const layoutHeight = lineCount * LINE_HEIGHT;
-      const scale = Math.min(width / layout.get().width, height / layoutHeight);
+      const scale = Math.min(width / layoutWidth, height / layoutHeight);
       return [
-        { translateX: width / 2 },
+        { translateX: (width - layoutWidth * scale) / 2 },
         { translateY: (height - layoutHeight * scale) / 2 },
         { scale },
       ];

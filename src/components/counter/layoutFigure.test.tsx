@@ -19,9 +19,11 @@ describe.each(['fr', 'en'])('in %s', language => {
     layoutFigure(formatEuroCents(amountCents, language), cells, lineCount);
 
   it('has a cell for every character of an amount', () => {
-    const characters = [...formatEuroCents(123456789012345, language)];
+    const characters = [...formatEuroCents(-123456789012345, language)];
 
-    expect(characters.filter(character => !(character in cells))).toEqual([]);
+    expect(
+      characters.filter(character => !(character.charCodeAt(0) in cells)),
+    ).toEqual([]);
   });
 
   it('keeps one width for narrow and wide digits', () => {

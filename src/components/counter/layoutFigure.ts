@@ -6,8 +6,9 @@ export const LINE_HEIGHT = 116;
 /** The size of the cents relative to the euros. */
 export const CENTS_SCALE = 0.6;
 
-/** Every character that `formatEuroCents` can return for a positive amount. */
-export const FIGURE_CHARACTERS = '0123456789,.€\u00A0';
+/** Every character that `formatEuroCents` can return, the digits first. */
+export const FIGURE_CHARACTERS = '0123456789,.€\u00A0\u2212';
+const DIGIT_COUNT = 10;
 
 /** Puts the middle of a digit on the middle of its line. */
 const BASELINE = 93;
@@ -22,7 +23,8 @@ interface GlyphCell {
   offsetX: number;
 }
 
-export type GlyphCells = Record<string, GlyphCell>;
+/** Indexed by character code, which an interpreter looks up faster than a character. */
+export type GlyphCells = Record<number, GlyphCell>;
 
 export interface PositionedGlyph {
   id: number;
@@ -30,16 +32,11 @@ export interface PositionedGlyph {
 }
 
 export interface FigureLayout {
-  /** Each line is centred on x = 0. */
+  /** Each line starts at x = 0. */
   euroGlyphs: PositionedGlyph[];
   /** Positions to be multiplied by `CENTS_SCALE`. */
   centGlyphs: PositionedGlyph[];
   width: number;
-}
-
-function isDigit(character: string): boolean {
-  'worklet';
-  return character >= '0' && character <= '9';
 }
 
 /**
@@ -51,12 +48,12 @@ export function createGlyphCells(
   glyphWidths: number[],
 ): GlyphCells {
   const digitCellWidth =
-    Math.max(...glyphWidths.slice(0, 10)) * DIGIT_CELL_RATIO;
+    Math.max(...glyphWidths.slice(0, DIGIT_COUNT)) * DIGIT_CELL_RATIO;
   const cells: GlyphCells = {};
-  [...FIGURE_CHARACTERS].forEach((character, index) => {
-    const width = isDigit(character) ? digitCellWidth : glyphWidths[index];
-    cells[character] = {
-      id: glyphIds[index],
+  glyphIds.forEach((id, index) => {
+    const width = index < DIGIT_COUNT ? digitCellWidth : glyphWidths[index];
+    cells[FIGURE_CHARACTERS.charCodeAt(index)] = {
+      id,
       width,
       offsetX: (width - glyphWidths[index]) / 2,
     };
@@ -64,30 +61,24 @@ export function createGlyphCells(
   return cells;
 }
 
-function measureText(text: string, cells: GlyphCells): number {
-  'worklet';
-  let width = 0;
-  for (let index = 0; index < text.length; index += 1) {
-    width += cells[text[index]].width;
-  }
-  return width;
-}
-
-function positionGlyphs(
+/** Appends the glyphs of `text` to `glyphs`, and returns the x at which they end. */
+function appendGlyphs(
+  glyphs: PositionedGlyph[],
   text: string,
   cells: GlyphCells,
   startX: number,
   y: number,
-): PositionedGlyph[] {
+): number {
   'worklet';
-  const glyphs: PositionedGlyph[] = [];
   let x = startX;
   for (let index = 0; index < text.length; index += 1) {
-    const cell = cells[text[index]];
-    glyphs.push({ id: cell.id, pos: { x: x + cell.offsetX, y } });
+    const cell = cells[text.charCodeAt(index)];
+    // Without a JIT, two flat object literals are faster than a nested one.
+    const pos = { x: x + cell.offsetX, y };
+    glyphs.push({ id: cell.id, pos });
     x += cell.width;
   }
-  return glyphs;
+  return x;
 }
 
 /** The last two groups of digits, with the separator between them: "646 408". */
@@ -102,35 +93,35 @@ export function layoutFigure(
   'worklet';
   const centsIndex = Math.max(text.lastIndexOf(','), text.lastIndexOf('.'));
   const lastLineIndex =
-    lineCount === 1 ? 0 : centsIndex - SECOND_LINE_EURO_LENGTH;
-  const euros = text.slice(lastLineIndex, centsIndex);
-  const cents = text.slice(centsIndex);
+    lineCount === 1 ? 0 : Math.max(centsIndex - SECOND_LINE_EURO_LENGTH, 0);
+  const lastBaseline = BASELINE + (lineCount - 1) * LINE_HEIGHT;
+  const euroGlyphs: PositionedGlyph[] = [];
+  const centGlyphs: PositionedGlyph[] = [];
 
-  const eurosWidth = measureText(euros, cells);
-  const lastLineWidth = eurosWidth + measureText(cents, cells) * CENTS_SCALE;
-  const startX = -lastLineWidth / 2;
-  const baseline = BASELINE + (lineCount - 1) * LINE_HEIGHT;
-  const euroGlyphs = positionGlyphs(euros, cells, startX, baseline);
-  const centGlyphs = positionGlyphs(
-    cents,
+  const firstLineEndX = appendGlyphs(
+    euroGlyphs,
+    text.slice(0, lastLineIndex),
     cells,
-    (startX + eurosWidth) / CENTS_SCALE,
-    baseline / CENTS_SCALE,
+    0,
+    BASELINE,
   );
-  if (lineCount === 1) {
-    return { euroGlyphs, centGlyphs, width: lastLineWidth };
-  }
-
-  const firstLine = text.slice(0, lastLineIndex);
-  const firstLineWidth = measureText(firstLine, cells);
-  return {
-    euroGlyphs: positionGlyphs(
-      firstLine,
-      cells,
-      -firstLineWidth / 2,
-      BASELINE,
-    ).concat(euroGlyphs),
+  const eurosEndX = appendGlyphs(
+    euroGlyphs,
+    text.slice(lastLineIndex, centsIndex),
+    cells,
+    0,
+    lastBaseline,
+  );
+  const centsEndX = appendGlyphs(
     centGlyphs,
-    width: Math.max(firstLineWidth, lastLineWidth),
+    text.slice(centsIndex),
+    cells,
+    eurosEndX / CENTS_SCALE,
+    lastBaseline / CENTS_SCALE,
+  );
+  return {
+    euroGlyphs,
+    centGlyphs,
+    width: Math.max(firstLineEndX, centsEndX * CENTS_SCALE),
   };
 }

@@ -25,13 +25,14 @@ function measureColumns(
   headerLabels: string[],
   rows: ChartTableRow[],
 ): number[] {
-  const textRows = [
-    headerLabels,
-    ...rows.map(row => [row.periodLabel, ...row.cells]),
-  ];
-  return headerLabels.map((_label, index) =>
-    Math.max(...textRows.map(texts => texts[index]?.length ?? 0)),
-  );
+  const textRows = rows.map(row => [row.periodLabel, ...row.cells]);
+  return headerLabels.map((label, index) => {
+    const texts = [
+      ...label.split(' '),
+      ...textRows.map(row => row[index] ?? ''),
+    ];
+    return Math.max(...texts.map(text => text.replace(/\u00A0/g, '').length));
+  });
 }
 
 export const ChartTablePage = ({
