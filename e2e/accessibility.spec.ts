@@ -48,7 +48,7 @@ function findClippedTexts(page) {
         NodeFilter.SHOW_TEXT,
       );
       while (textNodes.nextNode()) {
-        for (const word of textNodes.currentNode.data.matchAll(/[^ \n/–-]+/g)) {
+        for (const word of textNodes.currentNode.data.matchAll(/[^ \n–-]+/g)) {
           range.setStart(textNodes.currentNode, word.index);
           range.setEnd(textNodes.currentNode, word.index + word[0].length);
           const [rect, ...otherRects] = range.getClientRects();

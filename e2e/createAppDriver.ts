@@ -44,6 +44,12 @@ export function createAppDriver(page, language) {
       await page.mouse.down();
     },
 
+    /** Waits until a toast has come and gone, so that nothing is inspected while it fades. */
+    async waitUntilToastHidden(text) {
+      await expect(page.getByText(text)).toBeInViewport();
+      await expect(page.getByText(text)).not.toBeInViewport();
+    },
+
     async saveAlert(thresholdText) {
       await this.openTab('rates');
       await page.getByTestId('alert-button').click();

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
+import { useLayout } from '@src/hooks/useLayout';
 import { RADIUS, SPACING } from '@src/theme/metrics';
 
 interface CardProps extends ViewProps {
@@ -15,8 +16,17 @@ export const Card = ({
   ...viewProps
 }: CardProps): ReactElement => {
   const styles = useStyles();
+  const { cardPadding } = useLayout();
   return (
-    <View style={[styles.card, isList && styles.list, style]} {...viewProps} />
+    <View
+      style={[
+        styles.card,
+        { paddingHorizontal: cardPadding },
+        isList && styles.list,
+        style,
+      ]}
+      {...viewProps}
+    />
   );
 };
 
@@ -24,7 +34,7 @@ const useStyles = createThemedStyles(palette =>
   StyleSheet.create({
     card: {
       gap: SPACING.md,
-      padding: SPACING.lg,
+      paddingVertical: SPACING.lg,
       borderRadius: RADIUS.card,
       backgroundColor: palette.surface,
       boxShadow: `0 1px 4px ${palette.shadow}`,

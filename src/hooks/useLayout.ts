@@ -14,6 +14,8 @@ export interface Layout {
   isSingleColumn: boolean;
   /** The width between the screen's margins. */
   contentWidth: number;
+  /** Smaller with large text, so that long words fit a card. */
+  cardPadding: number;
   /** The width inside a card's padding. */
   cardInnerWidth: number;
 }
@@ -23,11 +25,14 @@ export function useLayout(): Layout {
   const fontScale = Math.min(window.fontScale, MAX_TEXT_SCALE);
   const columnWidth = Math.min(window.width, MAX_CONTENT_WIDTH);
   const contentWidth = columnWidth - 2 * SPACING.lg;
+  const isLargeText = fontScale >= LARGE_TEXT_SCALE;
+  const cardPadding = isLargeText ? 10 : SPACING.lg;
   return {
     fontScale,
-    isLargeText: fontScale >= LARGE_TEXT_SCALE,
+    isLargeText,
     isSingleColumn: columnWidth / fontScale < MIN_TWO_COLUMN_WIDTH,
     contentWidth,
-    cardInnerWidth: contentWidth - 2 * SPACING.lg,
+    cardPadding,
+    cardInnerWidth: contentWidth - 2 * cardPadding,
   };
 }

@@ -1,7 +1,7 @@
 export const counter = {
   title: 'France’s [public debt](publicDebt)',
   figureLabel: 'France’s public debt: {{amount}}',
-  summary: 'about {{billions}} billion · {{rate}} per second',
+  summary: 'about {{billions}} billion{{separator}}{{rate}} per second',
   estimate: 'Estimate · based on {{quarter}}',
   paused: 'Paused · {{time}}',
   pause: 'Pause the counter',

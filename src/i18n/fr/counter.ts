@@ -1,7 +1,7 @@
 export const counter = {
   title: '[Dette publique](publicDebt) de la France',
   figureLabel: 'Dette publique de la France : {{amount}}',
-  summary: 'environ {{billions}} milliards · {{rate}} par seconde',
+  summary: 'environ {{billions}} milliards{{separator}}{{rate}} par seconde',
   estimate: 'Estimation · base {{quarter}}',
   paused: 'En pause · {{time}}',
   pause: 'Mettre le compteur en pause',

@@ -30,7 +30,7 @@ export const CounterHero = ({
   const { t } = useTranslation();
   const language = useLanguage();
   const palette = usePalette();
-  const { contentWidth } = useLayout();
+  const { contentWidth, isLargeText } = useLayout();
   const debtEur = estimateDebtCents(segments, clock.displayEpochMs) / 100;
   const rateEurPerSecond = getRateEurPerSecond(segments, clock.displayEpochMs);
 
@@ -50,6 +50,7 @@ export const CounterHero = ({
         style={styles.summary}
       >
         {t('counter.summary', {
+          separator: isLargeText ? '\n' : ' · ',
           billions: formatDecimal(debtEur / BILLION, 0, language),
           rate: formatSignedEuros(rateEurPerSecond, language),
         })}

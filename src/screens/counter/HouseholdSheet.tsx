@@ -19,14 +19,14 @@ import { useSetting, useUpdateSettings } from '@src/hooks/useSetting';
 import { RADIUS, SPACING } from '@src/theme/metrics';
 import { HouseholdStepper } from './HouseholdStepper';
 
-/** The width of the longest amount, that of 20 people, at 100 % text size. */
-const MAX_AMOUNT_WIDTH = 245;
+/** The panel width that holds the longest amount, that of 20 people, at 100 % text size. */
+const MAX_PANEL_WIDTH = 280;
 
 export const HouseholdSheet = (): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const { cardInnerWidth } = useLayout();
+  const { contentWidth } = useLayout();
   const { segments, params } = useCounterModel();
   const householdSize = useSetting('householdSize');
   const updateSettings = useUpdateSettings();
@@ -47,7 +47,7 @@ export const HouseholdSheet = (): ReactElement => {
           color="primary"
           isCentered
           isTabular
-          maxFontSizeMultiplier={Math.max(cardInnerWidth / MAX_AMOUNT_WIDTH, 1)}
+          maxFontSizeMultiplier={Math.max(contentWidth / MAX_PANEL_WIDTH, 1)}
         >
           {amount}
         </AppText>
