@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@src/domain/calendar';
 import { EURO_AREAS } from '@src/domain/europe/types';
 
 // Each walk calls `visit(name)` on every screen or state that it reaches.
@@ -44,6 +45,15 @@ async function walkBudget(app, visit) {
   await visit('budget-programme');
   await app.pressButton(t('budget.detail.seeDetail'));
   await visit('budget-actions');
+
+  await page.getByTestId('budget-search-button').click();
+  await page.getByTestId('budget-search-input').fill('ségur investissement');
+  await app
+    .getButton(/PNRR|recovery/i)
+    .first()
+    .click();
+  await app.pressButton(t('budget.detail.seeDetail'));
+  await visit('budget-long-label');
 
   await page.getByRole('radio', { name: t('budget.social') }).click();
   await visit('budget-social');
@@ -137,5 +147,20 @@ export async function walkFailureStates(app, visit) {
   for (const tabName of ['counter', 'budget', 'rates', 'europe', 'more']) {
     await app.openTab(tabName);
     await visit(`${tabName}-offline`);
+  }
+
+  await app.page.context().setOffline(false);
+  const nowEpochMs = await app.page.evaluate(() => Date.now());
+  for (const [name, yearCount] of [
+    ['wrong-clock', -2],
+    ['old-data', 2],
+    ['stopped', 6],
+  ]) {
+    await app.page.clock.setSystemTime(
+      nowEpochMs + yearCount * 365 * MS_PER_DAY,
+    );
+    await app.page.reload();
+    await app.page.getByTestId('debt-counter').waitFor();
+    await visit(`counter-${name}`);
   }
 }

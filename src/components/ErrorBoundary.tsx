@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
 import { SPACING } from '@src/theme/metrics';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { BarTitle } from './layout/BarTitle';
 import { Column } from './layout/Column';
-import { HeaderBar, MAX_BAR_TITLE_SCALE } from './layout/HeaderBar';
+import { HeaderBar } from './layout/HeaderBar';
 
 const ErrorScreen = ({ onRetry }: { onRetry(): void }): ReactElement => {
   const { t } = useTranslation();
@@ -15,13 +15,7 @@ const ErrorScreen = ({ onRetry }: { onRetry(): void }): ReactElement => {
   return (
     <View style={styles.screen}>
       <HeaderBar>
-        <AppText
-          variant="screenTitle"
-          color="onHeader"
-          maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
-        >
-          {t('common.appName')}
-        </AppText>
+        <BarTitle variant="screenTitle">{t('common.appName')}</BarTitle>
       </HeaderBar>
       <ScrollView contentContainerStyle={styles.content}>
         <Column>

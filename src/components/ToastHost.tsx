@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
 import type { ToastType } from '@src/hooks/showToast';
+import { useAnimationDurationMs } from '@src/hooks/useAnimatedTarget';
 import { useLayout } from '@src/hooks/useLayout';
 import { usePalette } from '@src/hooks/usePalette';
 import { RADIUS, SPACING } from '@src/theme/metrics';
@@ -47,6 +48,7 @@ const TOAST_CONFIG: ToastConfig = {
 export const ToastHost = (): ReactElement => (
   <Toast
     config={TOAST_CONFIG}
+    animationConfig={{ type: 'timing', duration: useAnimationDurationMs() }}
     position="bottom"
     bottomOffset={useSafeAreaInsets().bottom + BOTTOM_CLEARANCE}
   />

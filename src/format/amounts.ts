@@ -55,7 +55,7 @@ export function formatEuroCents(
 }
 
 /** "8 466 €", "€8,466". */
-export function formatEuros(amountEur: number, language: Language): string {
+function formatEuros(amountEur: number, language: Language): string {
   return addCurrency(formatDecimal(amountEur, 0, language), 'unit', language);
 }
 

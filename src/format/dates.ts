@@ -69,7 +69,7 @@ export function formatQuarterEndMonth(
 }
 
 /** "novembre 2026", "November 2026", from an ISO date or a month key. */
-export function formatMonth(isoDate: string, language: Language): string {
+function formatMonth(isoDate: string, language: Language): string {
   const { year, monthIndex } = parseIsoDate(isoDate);
   return `${MONTH_NAMES[language][monthIndex]} ${year}`;
 }
@@ -114,7 +114,7 @@ function padToTwoDigits(value: number): string {
 }
 
 /** "09:41", in the device's time zone. */
-export function formatLocalTime(epochMs: number): string {
+function formatLocalTime(epochMs: number): string {
   const date = new Date(epochMs);
   return [date.getHours(), date.getMinutes()].map(padToTwoDigits).join(':');
 }

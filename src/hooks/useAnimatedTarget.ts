@@ -1,6 +1,7 @@
 import { useContext, useEffect } from 'react';
 import {
   Easing,
+  useReducedMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
@@ -13,6 +14,11 @@ export const TIMING_CONFIG = {
   duration: ANIMATION_DURATION_MS,
   easing: Easing.out(Easing.cubic),
 };
+
+/** For libraries that animate without Reanimated: 0 when Reduce Motion is on. */
+export function useAnimationDurationMs(): number {
+  return useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+}
 
 /** A value that starts at `initialValue` and animates to each new `targetValue`. */
 export function useAnimatedTarget(

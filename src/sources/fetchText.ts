@@ -3,7 +3,7 @@ import axios from 'axios';
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** In characters, which are bytes in these almost entirely ASCII bodies. */
-export const MAX_BODY_LENGTH = 2_000_000;
+const MAX_BODY_LENGTH = 2_000_000;
 
 const httpClient = axios.create({
   // React Native sends cookies by default, and a cookie is an identifier.

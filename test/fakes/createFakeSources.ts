@@ -14,8 +14,8 @@ export type FakeSourceMode =
   | 'timeout'
   | 'malformed';
 
-export const SLOW_DELAY_MS = 3_000;
-export const TIMEOUT_DELAY_MS = 10_000;
+const SLOW_DELAY_MS = 3_000;
+const TIMEOUT_DELAY_MS = 10_000;
 
 export interface FakeSources extends Sources {
   setRecords<Id extends DatasetId>(id: Id, records: DatasetRecords[Id]): void;

@@ -4,7 +4,7 @@ import { join, resolve } from 'node:path';
 // Every path in test/native is relative to the repository root.
 const ROOT = resolve(__dirname, '../..');
 
-export function readBytes(path: string): Buffer {
+function readBytes(path: string): Buffer {
   return readFileSync(join(ROOT, path));
 }
 

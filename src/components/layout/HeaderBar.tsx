@@ -7,9 +7,6 @@ import { HeaderWaves } from '@src/images/HeaderWaves';
 import { MIN_TOUCH_SIZE, SPACING } from '@src/theme/metrics';
 import { Column } from './Column';
 
-/** The bar takes height from every screen, so its title grows less than other text. */
-export const MAX_BAR_TITLE_SCALE = 1.25;
-
 interface HeaderBarProps {
   /** The title and its buttons. */
   children: ReactNode;

@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '@src/components/AppText';
 import { IconButton } from '@src/components/IconButton';
 import { useModals } from '@src/hooks/useModals';
 import { useScreenReaderFocus } from '@src/hooks/useScreenReaderFocus';
 import { BackdropScrollView } from './BackdropScrollView';
-import { HeaderBar, MAX_BAR_TITLE_SCALE } from './HeaderBar';
+import { BarTitle } from './BarTitle';
+import { HeaderBar } from './HeaderBar';
 import { PageTransition } from './PageTransition';
 
 const OVERLAP = 56;
@@ -42,16 +42,7 @@ export const PageFrame = ({
             variant="back"
             onPress={closeModal}
           />
-          <AppText
-            ref={titleRef}
-            role="heading"
-            variant="figure"
-            color="onHeader"
-            maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
+          <BarTitle ref={titleRef}>{title}</BarTitle>
         </HeaderBar>
         {children}
       </KeyboardAvoidingView>

@@ -17,14 +17,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { AppText } from '@src/components/AppText';
 import { IconButton } from '@src/components/IconButton';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
 import { TIMING_CONFIG, useModalProgress } from '@src/hooks/useAnimatedTarget';
 import { useModals } from '@src/hooks/useModals';
 import { useScreenReaderFocus } from '@src/hooks/useScreenReaderFocus';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@src/theme/metrics';
-import { MAX_BAR_TITLE_SCALE } from './HeaderBar';
+import { BarTitle } from './BarTitle';
 import { Scrim } from './Scrim';
 
 const DISMISS_DISTANCE = 90;
@@ -86,15 +85,9 @@ export const Sheet = ({
             <View collapsable={false}>
               <View style={styles.grabber} />
               <View style={styles.header}>
-                <AppText
-                  ref={titleRef}
-                  role="heading"
-                  variant="figure"
-                  maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
-                  style={styles.fill}
-                >
+                <BarTitle ref={titleRef} color="text">
                   {title}
-                </AppText>
+                </BarTitle>
                 <IconButton
                   icon={X}
                   label={t('common.close')}
@@ -121,7 +114,6 @@ export const Sheet = ({
 
 const useStyles = createThemedStyles(palette =>
   StyleSheet.create({
-    fill: { flex: 1 },
     container: {
       flex: 1,
       justifyContent: 'flex-end',

@@ -13,12 +13,12 @@ import {
   type ScrollView,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { AppText } from '@src/components/AppText';
 import { usePalette } from '@src/hooks/usePalette';
 import { useManualRefresh } from '@src/hooks/useManualRefresh';
 import { SPACING } from '@src/theme/metrics';
 import { BackdropScrollView } from './BackdropScrollView';
-import { HeaderBar, MAX_BAR_TITLE_SCALE } from './HeaderBar';
+import { BarTitle } from './BarTitle';
+import { HeaderBar } from './HeaderBar';
 
 const DEFAULT_OVERLAP = 120;
 
@@ -83,15 +83,7 @@ export const TabScreen = ({
   return (
     <View style={styles.screen}>
       <HeaderBar>
-        <AppText
-          role="heading"
-          variant="screenTitle"
-          color="onHeader"
-          maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <BarTitle variant="screenTitle">{title}</BarTitle>
         {actions}
       </HeaderBar>
       <BackdropScrollView
@@ -136,5 +128,4 @@ export const TabScreen = ({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  title: { flex: 1 },
 });

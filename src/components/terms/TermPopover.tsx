@@ -13,18 +13,22 @@ import Popover, {
   PopoverPlacement,
   Rect,
 } from 'react-native-popover-view';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@src/components/AppText';
 import { Button } from '@src/components/Button';
 import { IconButton } from '@src/components/IconButton';
+import { BarTitle } from '@src/components/layout/BarTitle';
 import { Scrim } from '@src/components/layout/Scrim';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
-import { useMountProgress } from '@src/hooks/useAnimatedTarget';
+import {
+  useAnimationDurationMs,
+  useMountProgress,
+} from '@src/hooks/useAnimatedTarget';
 import { useLayout } from '@src/hooks/useLayout';
 import { useModals, type TermRequest } from '@src/hooks/useModals';
 import { useScreenReaderFocus } from '@src/hooks/useScreenReaderFocus';
-import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '@src/theme/metrics';
+import { RADIUS, SPACING } from '@src/theme/metrics';
+import { MAX_LARGE_TEXT_SCALE } from '@src/theme/typography';
 
 const MAX_WIDTH = 340;
 
@@ -37,7 +41,7 @@ export const TermPopover = ({ termId, anchor }: TermRequest): ReactElement => {
   const { closeTerm, openModal } = useModals();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
+  const duration = useAnimationDurationMs();
   const { isLargeText } = useLayout();
   const progress = useMountProgress();
   const titleRef = useScreenReaderFocus<Text>();
@@ -61,7 +65,7 @@ export const TermPopover = ({ termId, anchor }: TermRequest): ReactElement => {
         // The default mode opens a second native modal, which fails on iOS.
         mode={PopoverMode.JS_MODAL}
         animationConfig={{
-          duration: isMotionReduced ? 0 : ANIMATION_DURATION_MS,
+          duration,
         }}
         // The library's own backdrop is a button that cannot be given a name.
         backgroundStyle={styles.hidden}
@@ -75,15 +79,14 @@ export const TermPopover = ({ termId, anchor }: TermRequest): ReactElement => {
           contentContainerStyle={styles.content}
         >
           <View style={styles.header}>
-            <AppText
+            <BarTitle
               ref={titleRef}
-              role="heading"
               variant="cardTitle"
-              maxFontSizeMultiplier={1.5}
-              style={styles.title}
+              color="text"
+              maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
             >
               {t(`glossary.terms.${termId}.term`)}
-            </AppText>
+            </BarTitle>
             <IconButton
               icon={X}
               label={t('common.close')}
@@ -114,7 +117,6 @@ const useStyles = createThemedStyles(palette =>
       alignItems: 'center',
       marginRight: -SPACING.md,
     },
-    title: { flex: 1 },
     link: { alignSelf: 'flex-start', maxWidth: '100%' },
   }),
 );

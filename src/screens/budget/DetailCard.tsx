@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
     marginVertical: -11,
     marginRight: -SPACING.md,
   },
-  stackedButtons: { alignSelf: 'flex-end' },
+  stackedButtons: { alignSelf: 'flex-end', marginRight: 0 },
 });

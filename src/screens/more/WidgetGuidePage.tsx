@@ -31,7 +31,7 @@ export const WidgetGuidePage = (): ReactElement => {
         <WidgetPicture debtEur={debtEur} refQuarter={params.refQuarter} />
         {STEP_KEYS.map((stepKey, index) => (
           <View key={stepKey} accessible style={styles.step}>
-            <Badge label={String(index + 1)} />
+            <Badge label={String(index + 1)} style={styles.stepNumber} />
             <AppText style={styles.stepText}>
               {t(`widget.${platform}.${stepKey}`)}
             </AppText>
@@ -63,5 +63,6 @@ export const WidgetGuidePage = (): ReactElement => {
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stepNumber: { justifyContent: 'center', minWidth: 34 },
   stepText: { flex: 1 },
 });

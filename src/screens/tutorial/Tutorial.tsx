@@ -6,11 +6,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@src/components/AppText';
 import { Button } from '@src/components/Button';
+import { BarTitle, MAX_BAR_TITLE_SCALE } from '@src/components/layout/BarTitle';
 import { Column } from '@src/components/layout/Column';
-import {
-  HeaderBar,
-  MAX_BAR_TITLE_SCALE,
-} from '@src/components/layout/HeaderBar';
+import { HeaderBar } from '@src/components/layout/HeaderBar';
 import { Touchable } from '@src/components/Touchable';
 import { createThemedStyles } from '@src/hooks/createThemedStyles';
 import { usePalette } from '@src/hooks/usePalette';
@@ -53,14 +51,7 @@ export const Tutorial = ({ onFinish }: { onFinish(): void }): ReactElement => {
     >
       <HeaderBar>
         <AppMark size={26} color={palette.onHeader} />
-        <AppText
-          variant="cardTitle"
-          color="onHeader"
-          maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
-          style={styles.appName}
-        >
-          {t('common.appName')}
-        </AppText>
+        <BarTitle variant="cardTitle">{t('common.appName')}</BarTitle>
         <Touchable onPress={onFinish}>
           <AppText
             variant="bodyStrong"
@@ -117,7 +108,6 @@ export const Tutorial = ({ onFinish }: { onFinish(): void }): ReactElement => {
 const useStyles = createThemedStyles(palette =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.background },
-    appName: { flex: 1 },
     content: { flexGrow: 1 },
     stage: { flexGrow: 1, justifyContent: 'center' },
     demo: { paddingVertical: SPACING.lg },
