@@ -7,9 +7,11 @@ export interface PreviewPanel {
 export function createPreviewPanel(label: string): PreviewPanel {
   const panel = document.createElement('aside');
   const labelElement = document.createElement('p');
+  const messageList = document.createElement('div');
+  messageList.id = 'preview-messages';
   panel.id = 'preview-panel';
   labelElement.textContent = label;
-  panel.append(labelElement);
+  panel.append(messageList, labelElement);
   document.documentElement.append(panel);
 
   return {
@@ -21,7 +23,7 @@ export function createPreviewPanel(label: string): PreviewPanel {
         message.remove();
         onClick?.();
       };
-      labelElement.before(message);
+      messageList.append(message);
     },
   };
 }

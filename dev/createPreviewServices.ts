@@ -2,7 +2,7 @@ import { snapshot } from '@src/data/bundledSnapshot';
 import { createDeviceLocale } from '@src/native/createDeviceLocale';
 import { createStorage } from '@src/native/createStorage';
 import type { Services } from '@src/services';
-import type { NetworkMonitor } from '@src/services/device';
+import type { DeepLinkSource, NetworkMonitor } from '@src/services/device';
 import type { Sources } from '@src/services/sources';
 import { createSources } from '@src/sources/createSources';
 import { createFakeCounterParamsWriter } from '@test/fakes/createFakeCounterParamsWriter';
@@ -60,10 +60,25 @@ function createPreviewNetworkMonitor(): NetworkMonitor {
   return networkMonitor;
 }
 
+/** Throws on its first subscription only, so that the error screen's retry succeeds. */
+function createFailingDeepLinkSource(): DeepLinkSource {
+  let hasThrown = false;
+  return {
+    subscribe() {
+      if (!hasThrown) {
+        hasThrown = true;
+        throw new Error('Error requested by the URL parameter "error"');
+      }
+      return () => {};
+    },
+  };
+}
+
 export function createPreviewServices({
   sourceMode,
   isPermissionDenied,
   launchUrl,
+  hasLaunchError,
 }: PreviewOptions): Services {
   const panel = createPreviewPanel(`Preview · ${LABELS[sourceMode]}`);
   const notifier = createFakeNotifier(({ title, body }) =>
@@ -86,6 +101,8 @@ export function createPreviewServices({
       panel.showMessage('dev-system-action', `${action}\n${argument}`),
     ),
     deviceLocale: createDeviceLocale(),
-    deepLinkSource: createFakeDeepLinkSource(launchUrl),
+    deepLinkSource: hasLaunchError
+      ? createFailingDeepLinkSource()
+      : createFakeDeepLinkSource(launchUrl),
   };
 }

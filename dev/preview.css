@@ -12,6 +12,8 @@
 }
 
 html {
+  display: flex;
+  flex-direction: column;
   height: 100%;
   overflow: hidden;
   background: #dfe6ee;
@@ -20,7 +22,8 @@ html {
 /* The body is the phone's screen. Its transform confines modals, which are fixed to the body. */
 body {
   width: min(100%, var(--screen-width, 430px));
-  height: calc(100% - 22px);
+  flex: 1;
+  min-height: 0;
   margin: 0 auto;
   overflow: clip;
   transform: translateZ(0);
@@ -28,8 +31,9 @@ body {
 }
 
 #root {
+  position: absolute;
+  inset: 0;
   display: flex;
-  height: 100%;
 }
 
 /* A phone has no scroll bar that takes width, and no focus ring around a field or a heading. */
@@ -42,12 +46,9 @@ input,
 }
 
 #preview-panel {
-  position: fixed;
-  inset: auto 0 0;
   color: #14202e;
   font: 11px/22px system-ui, sans-serif;
   text-align: center;
-  pointer-events: none;
 }
 
 #preview-panel p {
@@ -70,5 +71,13 @@ input,
   white-space: pre-wrap;
   overflow-wrap: anywhere;
   cursor: pointer;
-  pointer-events: auto;
+}
+
+/* Messages stand beside the column where there is room, and under it otherwise. */
+@media (min-width: 1120px) {
+  #preview-messages {
+    position: fixed;
+    bottom: 0;
+    left: 0;
+  }
 }

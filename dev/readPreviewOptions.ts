@@ -10,6 +10,7 @@ export interface PreviewOptions {
   fontScale: number;
   screenWidth: number;
   launchUrl: string | null;
+  hasLaunchError: boolean;
 }
 
 export function readPreviewOptions(queryString: string): PreviewOptions {
@@ -21,5 +22,6 @@ export function readPreviewOptions(queryString: string): PreviewOptions {
     fontScale: Number(parameters.get('fontScale')) || 1,
     screenWidth: Number(parameters.get('width')) || DEFAULT_SCREEN_WIDTH,
     launchUrl: parameters.get('link'),
+    hasLaunchError: parameters.has('error'),
   };
 }

@@ -7,6 +7,7 @@ import { createSteadyQuarters } from '@test/fixtures/steadyQuarters';
 import { startProviderServer } from '@test/providers/startProviderServer';
 import { expect, test } from './fixtures';
 import { PROVIDER_PORT } from './ports';
+import { waitUntilStill } from './waitUntilStill';
 import { walkScreens } from './walkScreens';
 
 // These tests share the provider server's port.
@@ -149,6 +150,22 @@ test('check 10: the counter keeps running offline', async ({
   await launchLive(app);
   await context.setOffline(true);
   await expect(page.getByText(/^Offline/)).toBeVisible();
+
+  await expectRedraw(page, () =>
+    page.clock.setFixedTime(BASE_EPOCH_MS + 10_000),
+  );
+});
+
+test('the counter runs again after a scroll and a visit to another tab', async ({
+  app,
+  page,
+}) => {
+  await launchLive(app);
+  await app.getButton('How is this worked out?').scrollIntoViewIfNeeded();
+  await app.openTab('more');
+  await app.openTab('counter');
+  await page.getByTestId('debt-counter').scrollIntoViewIfNeeded();
+  await waitUntilStill(page);
 
   await expectRedraw(page, () =>
     page.clock.setFixedTime(BASE_EPOCH_MS + 10_000),

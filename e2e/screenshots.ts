@@ -61,6 +61,13 @@ for (const { locale, colorScheme, viewport, fontScale } of variants) {
       await walkScreens(app, name => captureScreen(page, name));
     });
 
+    // Without the `app` fixture, which fails on the error that React logs.
+    test('captures the error screen', async ({ page }) => {
+      await page.goto(`/?fontScale=${fontScale}&error`);
+      await page.getByRole('button').waitFor();
+      await captureScreen(page, 'error');
+    });
+
     test('captures the failure states', async ({ app, page }) => {
       await app.launch(
         `fontScale=${fontScale}&sources=failing&permission=denied`,

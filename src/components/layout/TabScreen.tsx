@@ -109,7 +109,8 @@ export const TabScreen = ({
             event.nativeEvent.contentOffset.y < heroHeight.current,
           )
         }
-        scrollEventThrottle={100}
+        // A longer throttle can drop the last event on Android, and leave the hero reported as hidden.
+        scrollEventThrottle={16}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
