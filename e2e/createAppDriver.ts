@@ -19,6 +19,8 @@ export function createAppDriver(page, language) {
     openTab: name =>
       page.getByRole('tab', { name: t(`common.tabs.${name}`) }).click(),
 
+    openSources: () => getButton(/^Sources?\s?:/).click(),
+
     /** Opens the preview on the tutorial's first page. */
     async install(query = '', nowEpochMs = DEFAULT_NOW) {
       await page.clock.setSystemTime(nowEpochMs);
@@ -59,7 +61,7 @@ export function createAppDriver(page, language) {
 
     /** The browser has no pull to refresh, so this uses the button of the Sources page. */
     async refreshAll() {
-      await getButton(/^Sources?\s?:/).click();
+      await this.openSources();
       await this.pressButton(t('sources.refreshAll'));
       await expect(getButton(t('sources.refreshAll'))).toBeEnabled();
     },

@@ -61,6 +61,14 @@ for (const { locale, colorScheme, viewport, fontScale } of variants) {
       await walkScreens(app, name => captureScreen(page, name));
     });
 
+    test('captures a refresh in progress', async ({ app, page }) => {
+      await app.launch(`fontScale=${fontScale}&sources=slow`);
+      await app.openSources();
+      await page.getByText(app.t('sources.status.fresh')).first().waitFor();
+      await app.pressButton(app.t('sources.refreshAll'));
+      await captureScreen(page, 'sources-refreshing');
+    });
+
     // Without the `app` fixture, which fails on the error that React logs.
     test('captures the error screen', async ({ page }) => {
       await page.goto(`/?fontScale=${fontScale}&error`);
