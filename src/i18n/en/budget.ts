@@ -9,9 +9,9 @@ export const budget = {
   socialCaption:
     '[Social protection](socialProtection) benefits paid in {{year}}',
   stateNote:
-    'These are the amounts requested in the [draft finance law](draftFinanceLaw), not money spent. It is the latest budget published as open data at this level of detail. The [general budget](stateBudget) total here leaves out {{refunds}} of tax refunds.',
+    'These are the amounts requested in the [draft finance law](draftFinanceLaw), not money spent. In November 2026, it was the latest budget published as open data at this level of detail. The [general budget](stateBudget) total here leaves out {{refunds}} of tax refunds.',
   socialNote:
-    'Social protection is wider than the [Sécurité sociale](socialSecurity): it includes unemployment insurance, complementary schemes, mutual insurers, and benefits from the State and local authorities. These amounts cannot be added to the State budget, which pays part of them.',
+    'Social protection is wider than the [Sécurité sociale](socialSecurity): it includes unemployment insurance, complementary schemes, mutual insurers, and benefits from the State and local authorities. Housing, poverty and job integration benefits are not shown. These amounts cannot be added to the State budget, which pays part of them.',
   counts: {
     mission_one: '{{count}} mission',
     mission_other: '{{count}} missions',

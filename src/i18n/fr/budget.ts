@@ -9,9 +9,9 @@ export const budget = {
   socialCaption:
     'Prestations de [protection sociale](socialProtection) versées en {{year}}',
   stateNote:
-    'Ce sont les crédits demandés dans le [projet de loi de finances](draftFinanceLaw), pas les sommes dépensées. C’est le dernier budget publié en données ouvertes à ce niveau de détail. Le total du [budget général](stateBudget) exclut ici {{refunds}} de remboursements d’impôts.',
+    'Ce sont les crédits demandés dans le [projet de loi de finances](draftFinanceLaw), pas les sommes dépensées. En novembre 2026, c’était le dernier budget publié en données ouvertes à ce niveau de détail. Le total du [budget général](stateBudget) exclut ici {{refunds}} de remboursements d’impôts.',
   socialNote:
-    'La protection sociale est plus large que la [Sécurité sociale](socialSecurity) : elle comprend l’assurance chômage, les régimes complémentaires, les mutuelles et les aides de l’État et des collectivités. Ces montants ne s’ajoutent pas au budget de l’État, qui en finance une partie.',
+    'La protection sociale est plus large que la [Sécurité sociale](socialSecurity) : elle comprend l’assurance chômage, les régimes complémentaires, les mutuelles et les aides de l’État et des collectivités. Les prestations de logement, de pauvreté et d’insertion ne figurent pas ici. Ces montants ne s’ajoutent pas au budget de l’État, qui en finance une partie.',
   counts: {
     mission_one: '{{count}} mission',
     mission_other: '{{count}} missions',
