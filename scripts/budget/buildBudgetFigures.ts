@@ -4,6 +4,7 @@ import type {
   MissionFigures,
   ProgrammeFigures,
 } from '@src/domain/budget/sourceTypes';
+import { sumAmountsEur } from '@src/domain/budget/sumAmountsEur';
 import { SPENDING_NATURES, type BudgetLevel } from '@src/domain/budget/types';
 import type { BudgetRecord, CodedLabel } from './parseBudgetRecords';
 import { createRowError } from './readExportRows';
@@ -13,10 +14,6 @@ const TAX_REFUND_MISSION_ID = 'RD';
 
 interface RecordGroup extends CodedLabel {
   records: BudgetRecord[];
-}
-
-function sumAmounts(records: BudgetRecord[]): number {
-  return records.reduce((totalEur, record) => totalEur + record.amountEur, 0);
 }
 
 /** Returns the value that all `records` share, and throws when they differ. */
@@ -57,7 +54,7 @@ function groupRecords(
 
 function buildAction({ id, label, records }: RecordGroup): ActionFigures {
   const amountsEur = SPENDING_NATURES.map((_nature, natureIndex) =>
-    sumAmounts(records.filter(record => record.natureIndex === natureIndex)),
+    sumAmountsEur(records.filter(record => record.natureIndex === natureIndex)),
   );
   return { id, label, amountsEur };
 }
@@ -95,7 +92,7 @@ export function buildBudgetFigures(records: BudgetRecord[]): BudgetFigures {
   assertProgrammesHaveOneMission(records);
   return {
     year: getCommonValue(records, 'exercice', record => record.year),
-    excludedRefundsEur: sumAmounts(records.filter(isTaxRefund)),
+    excludedRefundsEur: sumAmountsEur(records.filter(isTaxRefund)),
     missions: groupRecords(spendingRecords, 'mission').map(buildMission),
   };
 }

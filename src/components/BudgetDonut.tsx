@@ -2,11 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DonutChart, type DonutSlice } from '@src/components/charts/DonutChart';
 import type { BudgetListing } from '@src/domain/budget/listing';
-import {
-  computeSharePct,
-  groupSlices,
-  sumAmountsEur,
-} from '@src/domain/budget/slices';
+import { groupSlices } from '@src/domain/budget/slices';
+import { sumAmountsEur } from '@src/domain/budget/sumAmountsEur';
 import { formatEuroCompact } from '@src/format/amounts';
 import { formatShare } from '@src/format/numbers';
 import { useLanguage } from '@src/hooks/useLanguage';
@@ -41,7 +38,7 @@ export const BudgetDonut = ({
       amountEur: number,
       index: number,
     ): DonutSlice {
-      const share = formatShare(computeSharePct(amountEur, totalEur), language);
+      const share = formatShare(amountEur, totalEur, language);
       const value = `${formatEuroCompact(amountEur, language)}, ${share}`;
       return {
         id,
@@ -82,7 +79,7 @@ export const BudgetDonut = ({
           caption: t(`budget.counts.${kind}`, { count: items.length }),
         }
       : {
-          value: formatShare(computeSharePct(selectedEur, totalEur), language),
+          value: formatShare(selectedEur, totalEur, language),
           caption: t(`budget.shareOf.${kind}`),
         };
 

@@ -46,6 +46,11 @@ export function isIsoDate(text: string): boolean {
   return isMonthValid && day >= 1 && day <= getDayCount(year, monthIndex);
 }
 
+/** `2026-11-30` gives `2026-11`. */
+export function getMonthKey(isoDate: string): string {
+  return isoDate.slice(0, 7);
+}
+
 /** `2026-11` gives `2026-11-30`. */
 export function getMonthEndDate(monthKey: string): string {
   const { year, monthIndex } = parseIsoDate(monthKey);

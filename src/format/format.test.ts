@@ -17,6 +17,7 @@ afterAll(() => {
   globalThis.Intl = originalIntl;
 });
 
+const formatShareOf100 = (part, language) => formatShare(part, 100, language);
 const formatYield = (valuePct, language) =>
   formatPercent(valuePct, 2, language);
 
@@ -46,8 +47,8 @@ it.each([
   [formatCostPerInhabitant, 75.88, '76_€', '€76'],
   [formatCostPerInhabitant, 2.446, '2,45_€', '€2.45'],
   [formatCostPerInhabitant, 0.0009, '<_0,01_€', '<_€0.01'],
-  [formatShare, 42.08, '42,1_%', '42.1%'],
-  [formatShare, 0.04, '<_0,1_%', '<_0.1%'],
+  [formatShareOf100, 42.08, '42,1_%', '42.1%'],
+  [formatShareOf100, 0.04, '<_0,1_%', '<_0.1%'],
   [formatYield, 1.005, '1,01_%', '1.01%'],
   [formatYield, -0.001, '0,00_%', '0.00%'],
   [formatPeriod, '2025', '2025', '2025'],

@@ -55,8 +55,13 @@ export function formatPercent(
   return language === 'fr' ? `${text}${NO_BREAK_SPACE}%` : `${text}%`;
 }
 
-/** One decimal. A positive share that would round to zero reads "< 0.1%". */
-export function formatShare(sharePct: number, language: Language): string {
+/** `part` as a percentage of `total`, with one decimal. A positive share that would round to zero reads "< 0.1%". */
+export function formatShare(
+  part: number,
+  total: number,
+  language: Language,
+): string {
+  const sharePct = (part / total) * 100;
   if (sharePct > 0 && scaleToInteger(sharePct, 1) === 0) {
     return `<${NO_BREAK_SPACE}${formatPercent(0.1, 1, language)}`;
   }

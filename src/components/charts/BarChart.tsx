@@ -12,6 +12,7 @@ import {
   MAX_BAR_TEXT_SCALE,
   type BarRect,
 } from './barGeometry';
+import { DrawingLayer } from './DrawingLayer';
 
 export interface Bar {
   id: string;
@@ -57,7 +58,7 @@ export const BarChart = ({ bars }: { bars: Bar[] }): ReactElement => {
 
   return (
     <View>
-      <View aria-hidden style={styles.drawing}>
+      <DrawingLayer>
         <Canvas style={{ width, height }}>
           {bars.map((bar, index) => (
             <BarShape
@@ -68,7 +69,7 @@ export const BarChart = ({ bars }: { bars: Bar[] }): ReactElement => {
             />
           ))}
         </Canvas>
-      </View>
+      </DrawingLayer>
       {bars.map((bar, index) => (
         <View
           key={bar.id}
@@ -107,7 +108,6 @@ export const BarChart = ({ bars }: { bars: Bar[] }): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   texts: {
     flexDirection: 'row',
     alignItems: 'center',

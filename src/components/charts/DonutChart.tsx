@@ -13,6 +13,7 @@ import {
   findSliceIndex,
   SELECTED_SCALE,
 } from './donutGeometry';
+import { DrawingLayer } from './DrawingLayer';
 
 const DIMMED_OPACITY = 0.32;
 const ENTRY_ROTATION = -0.6;
@@ -117,7 +118,7 @@ export const DonutChart = ({
     >
       <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.center}>
-          <View aria-hidden style={styles.drawing}>
+          <DrawingLayer>
             <Canvas style={{ width: size, height: size }}>
               <Ring key={slices[0].id} size={size}>
                 {slices.map(({ id, color }, index) => (
@@ -130,7 +131,7 @@ export const DonutChart = ({
                 ))}
               </Ring>
             </Canvas>
-          </View>
+          </DrawingLayer>
           <View accessible style={{ width: geometry.innerRadius * 1.85 }}>
             <AppText
               variant="donutFigure"
@@ -180,6 +181,5 @@ export const DonutChart = ({
 const styles = StyleSheet.create({
   chart: { alignSelf: 'center' },
   center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   sliceElement: { position: 'absolute' },
 });

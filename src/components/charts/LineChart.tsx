@@ -5,6 +5,7 @@ import { formatDecimal } from '@src/format/numbers';
 import { useLanguage } from '@src/hooks/useLanguage';
 import { useLayout } from '@src/hooks/useLayout';
 import { describeSeries } from './describeSeries';
+import { DrawingLayer } from './DrawingLayer';
 import { LineAxisLabels } from './LineAxisLabels';
 import { LineCanvas } from './LineCanvas';
 import { LineReadout } from './LineReadout';
@@ -54,7 +55,7 @@ export const LineChart = ({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={{ width, height }} testID="line-chart">
-        <View aria-hidden style={styles.drawing}>
+        <DrawingLayer>
           <LineCanvas
             layout={layout}
             referenceValue={referenceLine?.value}
@@ -69,7 +70,7 @@ export const LineChart = ({
               formatValue={formatValue}
             />
           )}
-        </View>
+        </DrawingLayer>
         {summaries.map(summary => (
           <View
             key={summary}
@@ -85,6 +86,5 @@ export const LineChart = ({
 };
 
 const styles = StyleSheet.create({
-  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   seriesElement: { flex: 1 },
 });

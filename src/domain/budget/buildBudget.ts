@@ -7,6 +7,7 @@ import type {
   ProgrammeFigures,
   SocialSpending,
 } from './sourceTypes';
+import { sumAmountsEur } from './sumAmountsEur';
 import {
   SPENDING_NATURES,
   type Budget,
@@ -16,10 +17,6 @@ import {
 
 interface HasAmount {
   amountEur: number;
-}
-
-function sumAmounts(items: HasAmount[]): number {
-  return items.reduce((totalEur, item) => totalEur + item.amountEur, 0);
 }
 
 function sortLargestFirst<Item extends HasAmount>(items: Item[]): Item[] {
@@ -44,7 +41,7 @@ function computeAmounts(
     ),
   })).filter(amount => amount.amountEur > 0);
   return {
-    amountEur: sumAmounts(amounts),
+    amountEur: sumAmountsEur(amounts),
     amountsByNature: sortLargestFirst(amounts),
   };
 }
@@ -130,12 +127,12 @@ export function buildBudget(
   );
   return {
     year: figures.year,
-    totalEur: sumAmounts(missions),
+    totalEur: sumAmountsEur(missions),
     excludedRefundsEur: figures.excludedRefundsEur,
     missions,
     nodesById: new Map(flattenNodes(missions).map(node => [node.id, node])),
     socialYear: socialSpending.year,
-    socialTotalEur: sumAmounts(socialSpending.branches),
+    socialTotalEur: sumAmountsEur(socialSpending.branches),
     socialBranches: sortLargestFirst(socialSpending.branches),
   };
 }

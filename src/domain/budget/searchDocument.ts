@@ -1,4 +1,4 @@
-import { splitWords, toIndexedText, type SearchTerm } from './searchTerms';
+import { splitWords, buildIndexedText, type SearchTerm } from './searchTerms';
 
 /** How well a document matches a query. Higher is better. */
 export const MATCH_RANK = {
@@ -14,7 +14,7 @@ export const MATCH_RANK = {
 } as const;
 
 export interface SearchDocument {
-  /** Labels and synonyms, each in the form of `toIndexedText`. */
+  /** Labels and synonyms, each in the form of `buildIndexedText`. */
   phrases: string[];
   /** All of `phrases`, so that one scan covers them. */
   text: string;
@@ -26,7 +26,7 @@ export function createSearchDocument(
   sourcePhrases: string[],
   parent?: SearchDocument,
 ): SearchDocument {
-  const phrases = sourcePhrases.map(toIndexedText);
+  const phrases = sourcePhrases.map(buildIndexedText);
   return {
     phrases,
     text: phrases.join(''),

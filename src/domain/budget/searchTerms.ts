@@ -28,7 +28,7 @@ const NUMBER_ENDINGS = [
   ['ss', 'sses'],
 ];
 
-/** A query word, with needles to look for in the output of `toIndexedText`. */
+/** A query word, with needles to look for in the output of `buildIndexedText`. */
 export interface SearchTerm {
   word: string;
   prefixNeedle: string;
@@ -40,7 +40,7 @@ export interface SearchTerm {
  * Returns the significant words of `text`, with a space before and after each,
  * so that `includes` can test word boundaries.
  */
-export function toIndexedText(text: string): string {
+export function buildIndexedText(text: string): string {
   return ` ${normalizeSearchText(text)} `.replace(STOP_WORD_PATTERN, '');
 }
 
@@ -73,7 +73,7 @@ export function createSearchTerm(word: string): SearchTerm {
 }
 
 function selectQueryWords(query: string): string[] {
-  const significantWords = splitWords(toIndexedText(query));
+  const significantWords = splitWords(buildIndexedText(query));
   if (significantWords.length === 0) {
     // The last stop word may be the start of another word: "de" for "défense".
     return splitWords(normalizeSearchText(query)).slice(-1);

@@ -15,11 +15,3 @@ export function groupSlices<Item>(items: Item[]): SliceGroups<Item> {
     otherItems: items.slice(sliceCount),
   };
 }
-
-export function sumAmountsEur(items: { amountEur: number }[]): number {
-  return items.reduce((sumEur, item) => sumEur + item.amountEur, 0);
-}
-
-export function computeSharePct(amountEur: number, totalEur: number): number {
-  return (amountEur / totalEur) * 100;
-}

@@ -1,24 +1,20 @@
 import { getLatestCommonYear } from '@src/domain/europe/getLatestCommonYear';
+import { getLastItem } from '@src/domain/getLastItem';
+import { getLatestPoint, getPointPeriod } from '@src/domain/rates/rateSeries';
 import type { RatePoint } from '@src/domain/rates/types';
 import type { DatasetId, DatasetRecords } from './types';
 
-function getNewest<Row>(records: Row[]): Row {
-  return records[records.length - 1];
-}
-
 function getRatePeriod(points: RatePoint[]): string {
-  const { frequency, date } = getNewest(points);
-  return frequency === 'monthly' ? date.slice(0, 7) : date;
+  return getPointPeriod(getLastItem(points));
 }
 
 const PERIOD_GETTERS: {
   [Id in DatasetId]: (records: DatasetRecords[Id]) => string;
 } = {
-  debtQuarters: quarters => getNewest(quarters).quarter,
-  population: years => String(getNewest(years).year),
-  publicFinances: years => String(getNewest(years).year),
-  bondYields: points =>
-    getRatePeriod(points.filter(({ series }) => series === 'FR10Y')),
+  debtQuarters: quarters => getLastItem(quarters).quarter,
+  population: years => String(getLastItem(years).year),
+  publicFinances: years => String(getLastItem(years).year),
+  bondYields: points => getPointPeriod(getLatestPoint(points, 'FR10Y')),
   bundYields: getRatePeriod,
   policyRates: getRatePeriod,
   euroDebt: points => String(getLatestCommonYear(points)),

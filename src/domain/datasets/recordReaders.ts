@@ -1,4 +1,4 @@
-import { getMonthEndDate } from '@src/domain/calendar';
+import { getMonthEndDate, getMonthKey } from '@src/domain/calendar';
 import type {
   DebtQuarter,
   PopulationYear,
@@ -62,7 +62,7 @@ export function readRatePoint(
   const series = readEnum(fields, 'series', allowedSeries);
   const frequency = readEnum(fields, 'frequency', allowedFrequencies);
   const date = readIsoDate(fields, 'date');
-  if (frequency === 'monthly' && date !== getMonthEndDate(date.slice(0, 7))) {
+  if (frequency === 'monthly' && date !== getMonthEndDate(getMonthKey(date))) {
     throw new Error(
       `date of a monthly point must be the last day of a month, received "${date}"`,
     );

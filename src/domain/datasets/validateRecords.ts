@@ -2,6 +2,7 @@ import { addQuarters } from '@src/domain/debt/quarter';
 import type { DebtQuarter } from '@src/domain/debt/types';
 import { getLatestCommonYear } from '@src/domain/europe/getLatestCommonYear';
 import { EURO_AREAS, type EuroDebtPoint } from '@src/domain/europe/types';
+import { getLastItem } from '@src/domain/getLastItem';
 import {
   POLICY_RATE_SERIES,
   type RateFrequency,
@@ -27,7 +28,7 @@ interface Schema<Row> {
 }
 
 function assertYearEarlierQuarter(quarters: DebtQuarter[]): void {
-  const requiredKey = addQuarters(quarters[quarters.length - 1].quarter, -4);
+  const requiredKey = addQuarters(getLastItem(quarters).quarter, -4);
   if (!quarters.some(({ quarter }) => quarter === requiredKey)) {
     throw new Error(`the year-earlier quarter ${requiredKey} is missing`);
   }

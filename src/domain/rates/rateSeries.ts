@@ -1,3 +1,4 @@
+import { getMonthKey } from '@src/domain/calendar';
 import { getLastItem } from '@src/domain/getLastItem';
 import { scaleToInteger } from '@src/domain/scaleToInteger';
 import type { RateFrequency, RatePoint, RateSeries } from './types';
@@ -41,7 +42,7 @@ export function getLatestPoint(
 
 /** `2026-11` for a monthly average, `2026-11-30` for a daily value. */
 export function getPointPeriod({ date, frequency }: RatePoint): string {
-  return frequency === 'monthly' ? date.slice(0, 7) : date;
+  return frequency === 'monthly' ? getMonthKey(date) : date;
 }
 
 /** `minuendPct` − `subtrahendPct`, in whole basis points. */

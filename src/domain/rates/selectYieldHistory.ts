@@ -1,4 +1,4 @@
-import { addMonths } from '@src/domain/calendar';
+import { addMonths, getMonthKey } from '@src/domain/calendar';
 import { getLatestPoint, selectSeries } from './rateSeries';
 import type { RatePoint } from './types';
 
@@ -24,7 +24,7 @@ export function selectYieldHistory(
 ): YieldHistory {
   const { date, frequency } = getLatestPoint(bondYields, 'FR10Y');
   const startMonth =
-    range === 'all' ? '' : addMonths(date, -MONTH_COUNTS[range]).slice(0, 7);
+    range === 'all' ? '' : getMonthKey(addMonths(date, -MONTH_COUNTS[range]));
   const isInRange = (point: RatePoint) => point.date >= startMonth;
   return {
     french: selectSeries(bondYields, 'FR10Y', frequency).filter(isInRange),

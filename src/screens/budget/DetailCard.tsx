@@ -8,7 +8,6 @@ import { Card } from '@src/components/Card';
 import { ColorDot } from '@src/components/ColorDot';
 import { IconButton } from '@src/components/IconButton';
 import type { BudgetListing } from '@src/domain/budget/listing';
-import { computeSharePct } from '@src/domain/budget/slices';
 import { formatEuroCompact } from '@src/format/amounts';
 import { formatShare } from '@src/format/numbers';
 import { useLanguage } from '@src/hooks/useLanguage';
@@ -99,10 +98,7 @@ export const DetailCard = ({
         tiles={[
           { value: amount, caption: t('budget.detail.amount') },
           {
-            value: formatShare(
-              computeSharePct(item.amountEur, listing.totalEur),
-              language,
-            ),
+            value: formatShare(item.amountEur, listing.totalEur, language),
             caption: t(`budget.shareOf.${listing.kind}`),
           },
           { value: cost, caption: t('budget.detail.perInhabitant') },

@@ -9,7 +9,6 @@ import { Button } from '@src/components/Button';
 import { TermText } from '@src/components/terms/TermText';
 import { ValueRow } from '@src/components/ValueRow';
 import { getNodeAncestors } from '@src/domain/budget/getNodeAncestors';
-import { computeSharePct } from '@src/domain/budget/slices';
 import type { Budget, BudgetNode } from '@src/domain/budget/types';
 import { getLastItem } from '@src/domain/getLastItem';
 import { formatShare } from '@src/format/numbers';
@@ -39,9 +38,7 @@ export const NodeDetailCard = ({
   const language = useLanguage();
   const ancestors = getNodeAncestors(budget, node);
   const parent = ancestors.at(-1);
-  const formatShareOf = (amountEur: number, totalEur: number) =>
-    formatShare(computeSharePct(amountEur, totalEur), language);
-  const budgetShare = formatShareOf(node.amountEur, budget.totalEur);
+  const budgetShare = formatShare(node.amountEur, budget.totalEur, language);
 
   function buildShareText(figures: SharedFigures): string {
     return t('budget.detail.stateShareText', {
@@ -79,7 +76,11 @@ export const NodeDetailCard = ({
         <AppText variant="labelStrong">
           {t('budget.detail.shares', {
             parent: parent.label[language],
-            parentShare: formatShareOf(node.amountEur, parent.amountEur),
+            parentShare: formatShare(
+              node.amountEur,
+              parent.amountEur,
+              language,
+            ),
             budgetShare,
           })}
         </AppText>
@@ -108,7 +109,7 @@ export const NodeDetailCard = ({
           <ValueRow
             key={nature}
             label={t(`budget.natures.${nature}`)}
-            value={formatShareOf(amountEur, node.amountEur)}
+            value={formatShare(amountEur, node.amountEur, language)}
           />
         ))}
       </View>

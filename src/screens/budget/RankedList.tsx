@@ -7,7 +7,6 @@ import { ProgressBar } from '@src/components/ProgressBar';
 import { TermText } from '@src/components/terms/TermText';
 import { Touchable } from '@src/components/Touchable';
 import { isSocialBranch, type BudgetListing } from '@src/domain/budget/listing';
-import { computeSharePct } from '@src/domain/budget/slices';
 import type { SocialBranch } from '@src/domain/budget/types';
 import { formatEuroCompact } from '@src/format/amounts';
 import { formatShare } from '@src/format/numbers';
@@ -57,10 +56,7 @@ const RankedRow = memo(
             color="textSecondary"
             style={[styles.share, { minWidth: SHARE_WIDTH * fontScale }]}
           >
-            {formatShare(
-              computeSharePct(item.amountEur, listing.totalEur),
-              language,
-            )}
+            {formatShare(item.amountEur, listing.totalEur, language)}
           </AppText>
         </View>
       </Touchable>

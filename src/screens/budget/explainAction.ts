@@ -1,4 +1,3 @@
-import { computeSharePct } from '@src/domain/budget/slices';
 import type { BudgetNode } from '@src/domain/budget/types';
 import type { Language } from '@src/domain/language';
 import { formatShare } from '@src/format/numbers';
@@ -17,10 +16,7 @@ export function explainAction(
       : 'budget.detail.actionExplanation',
     {
       programme: programme.label[language],
-      share: formatShare(
-        computeSharePct(action.amountEur, programme.amountEur),
-        language,
-      ),
+      share: formatShare(action.amountEur, programme.amountEur, language),
     },
   );
   const [mainNature] = action.amountsByNature;
@@ -30,10 +26,7 @@ export function explainAction(
       : 'budget.detail.mainNature',
     {
       nature: t(`budget.naturePhrases.${mainNature.nature}`),
-      share: formatShare(
-        computeSharePct(mainNature.amountEur, action.amountEur),
-        language,
-      ),
+      share: formatShare(mainNature.amountEur, action.amountEur, language),
     },
   );
   return `${shareSentence} ${natureSentence}`;

@@ -9,7 +9,7 @@ import { AppText } from '@src/components/AppText';
 import { Badge } from '@src/components/Badge';
 import { Card } from '@src/components/Card';
 import { TermText } from '@src/components/terms/TermText';
-import { addMonths } from '@src/domain/calendar';
+import { addMonths, getMonthKey } from '@src/domain/calendar';
 import {
   computeYieldChange,
   getLatestPoint,
@@ -47,7 +47,7 @@ const ChangeBadge = ({
   });
   const previousPeriod = getPointPeriod(previousPoint);
   const isPreviousMonth =
-    previousPeriod === addMonths(latestPoint.date, -1).slice(0, 7);
+    previousPeriod === getMonthKey(addMonths(latestPoint.date, -1));
   return (
     <Badge
       icon={getArrowIcon(valueBp)}
